@@ -1,0 +1,54 @@
+import { UnsupportedSchemaVersionError } from "@/errors/appErrors";
+import { createTaskQueue } from "@/utils/taskQueue";
+import { MIGRATIONS } from "./migrations";
+
+async function runTransaction(connection, task) {
+  await connection.executeScript("BEGIN IMMEDIATE");
+  try {
+    const result = await task(connection);
+    await connection.executeScript("COMMIT");
+    return result;
+  } catch (error) {
+    // SQLite rolls back by itself on a full disk; the failing ROLLBACK must not replace `error`.
+    await connection.executeScript("ROLLBACK").catch(() => {});
+    throw error;
+  }
+}
+
+/** Returns the schema version that the database had before the migrations. */
+async function applyMigrations(connection) {
+  const [{ user_version: storedVersion }] = await connection.getAll("PRAGMA user_version");
+  if (storedVersion > MIGRATIONS.length) {
+    throw new UnsupportedSchemaVersionError(
+      `Unsupported user_version: expected at most ${MIGRATIONS.length}, received ${storedVersion}`,
+    );
+  }
+  for (let version = storedVersion; version < MIGRATIONS.length; version += 1) {
+    await runTransaction(connection, () =>
+      connection.executeScript(`${MIGRATIONS[version]}; PRAGMA user_version = ${version + 1}`),
+    );
+  }
+  return storedVersion;
+}
+
+/**
+ * Opens and migrates the database. `read` and `write` pass the connection to their task and run
+ * one at a time; `write` is one transaction. A task that awaits `read` or `write` deadlocks.
+ */
+export async function openDatabase(openConnection) {
+  const connection = await openConnection();
+  const enqueueTask = createTaskQueue();
+  try {
+    await connection.executeScript("PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON");
+    const storedVersion = await applyMigrations(connection);
+    return {
+      isNew: storedVersion === 0,
+      read: (task) => enqueueTask(() => task(connection)),
+      write: (task) => enqueueTask(() => runTransaction(connection, task)),
+      close: () => enqueueTask(() => connection.close()),
+    };
+  } catch (error) {
+    await connection.close();
+    throw error;
+  }
+}

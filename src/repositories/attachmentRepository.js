@@ -1,0 +1,36 @@
+import { attachmentSchema } from "@/validation/attachmentSchema";
+import { buildSelectList, buildUpsertSql, IN_JSON_ARRAY } from "./sqlFragments";
+
+const STORED_FIELDS = [...Object.keys(attachmentSchema.shape), "filePath"];
+const SELECT_SQL = `SELECT ${buildSelectList("attachments", STORED_FIELDS)} FROM attachments`;
+const UPSERT_SQL = buildUpsertSql("attachments", STORED_FIELDS);
+
+export function upsertAttachments(connection, attachments) {
+  return connection.runMany(
+    UPSERT_SQL,
+    attachments.map((attachment) => STORED_FIELDS.map((field) => attachment[field])),
+  );
+}
+
+export function listAttachmentsByItemIds(connection, itemIds) {
+  return connection.getAll(
+    `${SELECT_SQL} WHERE item_id ${IN_JSON_ARRAY} ORDER BY item_id, sort_order, rowid`,
+    [JSON.stringify(itemIds)],
+  );
+}
+
+export function deleteAttachmentsByIds(connection, attachmentIds) {
+  return connection.run(`DELETE FROM attachments WHERE id ${IN_JSON_ARRAY}`, [
+    JSON.stringify(attachmentIds),
+  ]);
+}
+
+/** Returns the members of `filePaths` that no attachment row refers to. */
+export async function filterUnreferencedFilePaths(connection, filePaths) {
+  const rows = await connection.getAll(
+    `SELECT value FROM json_each(?)
+     WHERE NOT EXISTS (SELECT 1 FROM attachments WHERE file_path = value)`,
+    [JSON.stringify(filePaths)],
+  );
+  return rows.map((row) => row.value);
+}
