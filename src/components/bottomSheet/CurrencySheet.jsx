@@ -1,0 +1,26 @@
+import currencies from "currency-codes/data";
+import { SearchableOptionSheet } from "./SearchableOptionSheet";
+
+const COMMON_CODES = ["USD", "EUR", "GBP", "JPY", "CAD", "AUD", "CHF"];
+
+/** Lists the selected currency, then the common ones, then the rest of ISO 4217. */
+function listCurrencyOptions(selectedCode) {
+  const namesByCode = new Map(currencies.map(({ code, currency }) => [code, currency]));
+  const codes = new Set([selectedCode, ...COMMON_CODES, ...namesByCode.keys()]);
+  return [...codes].map((code) => ({
+    value: code,
+    label: code,
+    description: namesByCode.get(code),
+  }));
+}
+
+export function CurrencySheet(props) {
+  return (
+    <SearchableOptionSheet
+      title="Currency"
+      searchLabel="Search currencies"
+      options={listCurrencyOptions(props.selectedValue)}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,12 @@
+import { Button } from "@/components/button/Button";
+import { getErrorMessage } from "@/errors/getErrorMessage";
+import { EmptyState } from "./EmptyState";
+
+export function ErrorState({ error, retryLabel = "Try again", onRetry }) {
+  const { title, detail } = getErrorMessage(error);
+  return (
+    <EmptyState icon="alert-circle-outline" tone="error" title={title} message={detail}>
+      <Button label={retryLabel} onPress={() => onRetry()} />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,69 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { TextInput, useTheme } from "react-native-paper";
+import { FONTS, RADII } from "@/constants/theme";
+import { FieldMessage } from "./FieldMessage";
+
+export const FIELD_HEIGHT = 50;
+
+/** The room above the outline for the floating label. */
+export const FIELD_LABEL_OFFSET = 6;
+
+const IDENTIFIER_PROPS = {
+  autoCapitalize: "characters",
+  autoCorrect: false,
+  spellCheck: false,
+};
+
+/** `accessory` holds buttons at the end of the field. `isIdentifier` suits serials and codes. */
+export function TextField({ label, error, warning, accessory, isIdentifier, ...inputProps }) {
+  const { colors } = useTheme();
+  const [accessoryWidth, setAccessoryWidth] = useState(0);
+  return (
+    <View>
+      <View>
+        <TextInput
+          mode="outlined"
+          label={label}
+          aria-label={label}
+          error={Boolean(error)}
+          autoComplete="off"
+          maxFontSizeMultiplier={2}
+          outlineStyle={styles.outline}
+          style={[!inputProps.multiline && styles.singleLine, { backgroundColor: colors.surface }]}
+          contentStyle={[
+            inputProps.multiline && styles.multiline,
+            isIdentifier && styles.identifier,
+            accessory && { paddingRight: accessoryWidth },
+          ]}
+          {...(isIdentifier && IDENTIFIER_PROPS)}
+          {...inputProps}
+        />
+        {accessory && (
+          <View
+            style={styles.accessory}
+            onLayout={(event) => setAccessoryWidth(event.nativeEvent.layout.width)}
+          >
+            {accessory}
+          </View>
+        )}
+      </View>
+      <FieldMessage error={error} warning={warning} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  outline: { borderRadius: RADII.input },
+  singleLine: { height: FIELD_HEIGHT },
+  multiline: { minHeight: 104 },
+  identifier: { fontFamily: FONTS.mono },
+  accessory: {
+    position: "absolute",
+    top: FIELD_LABEL_OFFSET,
+    right: 2,
+    bottom: 0,
+    flexDirection: "row",
+    alignItems: "center",
+  },
+});

@@ -1,0 +1,21 @@
+import { StyleSheet, View } from "react-native";
+import { useTheme } from "react-native-paper";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { CONTENT_COLUMN, SPACING } from "@/constants/theme";
+
+/** Holds a screen's main action above the home indicator. */
+export function Footer({ children }) {
+  const { colors } = useTheme();
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.md);
+  const surface = { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
+  return (
+    <View style={[styles.footer, surface, { paddingBottom }]}>
+      <View style={styles.content}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { borderTopWidth: StyleSheet.hairlineWidth, paddingTop: SPACING.md },
+  content: { ...CONTENT_COLUMN, paddingHorizontal: SPACING.lg, gap: SPACING.sm },
+});
