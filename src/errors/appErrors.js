@@ -21,6 +21,10 @@ export class PdfTooLargeError extends AppError {
   name = "PdfTooLargeError";
 }
 
+export class MissingAttachmentError extends AppError {
+  name = "MissingAttachmentError";
+}
+
 export class UnsupportedSchemaVersionError extends AppError {
   name = "UnsupportedSchemaVersionError";
 }

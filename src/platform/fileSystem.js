@@ -20,8 +20,8 @@ function deleteIfPresent(entry) {
 
 /** Every write creates its parent directory and refuses an existing target. */
 export const fileSystem = {
-  getDocumentUri: (relativePath) => new File(Paths.document, ...relativePath.split("/")).uri,
-  getCacheUri: (relativePath) => new File(Paths.cache, ...relativePath.split("/")).uri,
+  getDocumentUri: (relativePath) => Paths.join(Paths.document, relativePath),
+  getCacheUri: (relativePath) => Paths.join(Paths.cache, relativePath),
   getImageSource: (uri) => ({ uri }),
   async listFileNames(uri) {
     const directory = new Directory(uri);

@@ -3,6 +3,7 @@ import { buildSelectList, buildUpsertSql, IN_JSON_ARRAY } from "./sqlFragments";
 
 const STORED_FIELDS = [...Object.keys(attachmentSchema.shape), "filePath"];
 const SELECT_SQL = `SELECT ${buildSelectList("attachments", STORED_FIELDS)} FROM attachments`;
+const ORDER_SQL = "ORDER BY item_id, sort_order, rowid";
 const UPSERT_SQL = buildUpsertSql("attachments", STORED_FIELDS);
 
 export function upsertAttachments(connection, attachments) {
@@ -12,11 +13,14 @@ export function upsertAttachments(connection, attachments) {
   );
 }
 
+export function listAllAttachments(connection) {
+  return connection.getAll(`${SELECT_SQL} ${ORDER_SQL}`);
+}
+
 export function listAttachmentsByItemIds(connection, itemIds) {
-  return connection.getAll(
-    `${SELECT_SQL} WHERE item_id ${IN_JSON_ARRAY} ORDER BY item_id, sort_order, rowid`,
-    [JSON.stringify(itemIds)],
-  );
+  return connection.getAll(`${SELECT_SQL} WHERE item_id ${IN_JSON_ARRAY} ${ORDER_SQL}`, [
+    JSON.stringify(itemIds),
+  ]);
 }
 
 export function deleteAttachmentsByIds(connection, attachmentIds) {

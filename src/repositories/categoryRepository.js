@@ -52,3 +52,7 @@ export function countItemsByCategory(connection) {
 export function deleteCategoryById(connection, categoryId) {
   return connection.run("DELETE FROM categories WHERE id = ?", [categoryId]);
 }
+
+export function deleteAllCategories(connection) {
+  return connection.run("DELETE FROM categories");
+}

@@ -47,6 +47,32 @@ export async function listItemIdsByCategory(connection, categoryId) {
   return rows.map((row) => row.id);
 }
 
+export function listItemVersions(connection) {
+  return connection.getAll("SELECT id, updated_at AS updatedAt FROM items");
+}
+
+export async function filterStoredIds(connection, itemIds) {
+  const rows = await connection.getAll(`SELECT id FROM items WHERE id ${IN_JSON_ARRAY}`, [
+    JSON.stringify(itemIds),
+  ]);
+  return rows.map((row) => row.id);
+}
+
+/** An item that was added after `timestamp` has been without a backup since its creation. */
+export async function summarizeChangesSince(connection, timestamp) {
+  const [summary] = await connection.getAll(
+    `SELECT count(*) AS changedCount,
+       min(iif(created_at > ?, created_at, updated_at)) AS firstChangeAt
+     FROM items WHERE updated_at > ?`,
+    [timestamp, timestamp],
+  );
+  return summary;
+}
+
+export function deleteAllItems(connection) {
+  return connection.run("DELETE FROM items");
+}
+
 export async function hasAnyItem(connection) {
   const rows = await connection.getAll("SELECT 1 FROM items LIMIT 1");
   return rows.length > 0;

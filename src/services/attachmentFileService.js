@@ -1,7 +1,7 @@
 import { v4 as createUuid } from "uuid";
 import { ATTACHMENT_DIRECTORY, JPEG_MIME_TYPE, PDF_MIME_TYPE } from "@/constants/files";
 import { JPEG_QUALITY, MAX_IMAGE_DIMENSION, MAX_PDF_BYTES } from "@/constants/limits";
-import { InvalidPdfError, PdfTooLargeError } from "@/errors/appErrors";
+import { InvalidPdfError, MissingAttachmentError, PdfTooLargeError } from "@/errors/appErrors";
 import * as attachmentRepository from "@/repositories/attachmentRepository";
 import { isPdfAttachment } from "@/utils/attachments";
 import { truncateText } from "@/utils/text";
@@ -16,6 +16,12 @@ export function createAttachmentFilePath(mimeType) {
 /** Owns the files in the attachment directory. An import returns an attachment with no row yet. */
 export function createAttachmentFileService(dependencies) {
   const { database, fileSystem, imageProcessor, sharing, clock, storageService } = dependencies;
+
+  async function getExistingUri(filePath) {
+    const uri = fileSystem.getDocumentUri(filePath);
+    if (await fileSystem.getFileSize(uri)) return uri;
+    throw new MissingAttachmentError(`No file at filePath ${filePath}`);
+  }
 
   async function storeFile(sourceUri, metadata) {
     const filePath = createAttachmentFilePath(metadata.mimeType);
@@ -64,9 +70,18 @@ export function createAttachmentFileService(dependencies) {
     }
   }
 
-  function copyAttachment({ filePath, kind, mimeType, fileName, width, height }) {
-    const metadata = { kind, mimeType, fileName, width, height };
-    return storeFile(fileSystem.getDocumentUri(filePath), metadata);
+  async function copyAttachments(attachments) {
+    const copies = [];
+    try {
+      for (const { filePath, kind, mimeType, fileName, width, height } of attachments) {
+        const metadata = { kind, mimeType, fileName, width, height };
+        copies.push(await storeFile(await getExistingUri(filePath), metadata));
+      }
+      return copies;
+    } catch (error) {
+      await deleteFiles(copies.map(({ filePath }) => filePath));
+      throw error;
+    }
   }
 
   /** Gives the file a readable name, which the receiving app shows. */
@@ -77,7 +92,7 @@ export function createAttachmentFileService(dependencies) {
     );
     const extension = isPdfAttachment(attachment) ? "pdf" : "jpg";
     const uri = storageService.createTemporaryUri(`${baseName}.${extension}`);
-    const sourceUri = fileSystem.getDocumentUri(attachment.filePath);
+    const sourceUri = await getExistingUri(attachment.filePath);
     await storageService.runFileTask(uri, () => fileSystem.copyFile(sourceUri, uri));
     return uri;
   }
@@ -117,7 +132,7 @@ export function createAttachmentFileService(dependencies) {
     importImage,
     importImageFromUrl,
     importPdf,
-    copyAttachment,
+    copyAttachments,
     shareAttachment,
     openAttachment,
     deleteFiles,

@@ -4,6 +4,21 @@ import { createSettingsSchema } from "@/validation/settingsSchema";
 
 const STORAGE_KEY = "settings";
 
+/** The settings that a backup carries. The others describe this device. */
+const PORTABLE_KEYS = [
+  "defaultCurrency",
+  "reminderLeadDays",
+  "lastBackupAt",
+  "appearance",
+  "itemSort",
+];
+
+function pickPortableSettings(settings) {
+  return Object.fromEntries(
+    Object.entries(settings).filter(([key]) => PORTABLE_KEYS.includes(key)),
+  );
+}
+
 export function createSettingsService({ settingsStorage, locale }) {
   const schema = createSettingsSchema(locale.currencyCode ?? FALLBACK_CURRENCY);
   const enqueueTask = createTaskQueue();
@@ -21,5 +36,13 @@ export function createSettingsService({ settingsStorage, locale }) {
     });
   }
 
-  return { getSettings, updateSettings };
+  async function getPortableSettings() {
+    return pickPortableSettings(await getSettings());
+  }
+
+  function restoreSettings(backupSettings, exportedAt) {
+    return updateSettings({ ...pickPortableSettings(backupSettings), lastBackupAt: exportedAt });
+  }
+
+  return { getSettings, updateSettings, getPortableSettings, restoreSettings };
 }

@@ -1,11 +1,16 @@
 import { openDatabase } from "@/database/openDatabase";
 import { createAttachmentFileService } from "./attachmentFileService";
+import { createBackupService } from "./backup/backupService";
+import { createRestoreService } from "./backup/restoreService";
 import { createCategoryService } from "./categoryService";
+import { createExportService } from "./csv/exportService";
+import { createImportService } from "./csv/importService";
 import { createDraftService } from "./draftService";
 import { createItemListService } from "./itemListService";
 import { createItemService } from "./itemService";
 import { createLookupService } from "./lookupService";
 import { createReminderService } from "./reminderService";
+import { createReportService } from "./report/reportService";
 import { createSettingsService } from "./settingsService";
 import { createStorageService } from "./storageService";
 
@@ -20,6 +25,11 @@ const SERVICE_FACTORIES = {
   categoryService: createCategoryService,
   itemListService: createItemListService,
   itemService: createItemService,
+  backupService: createBackupService,
+  restoreService: createRestoreService,
+  importService: createImportService,
+  exportService: createExportService,
+  reportService: createReportService,
 };
 
 async function deleteStaleFiles({ database, storageService, draftService, attachmentFileService }) {

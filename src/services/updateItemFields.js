@@ -1,12 +1,10 @@
 import * as itemRepository from "@/repositories/itemRepository";
-import { splitIntoBatches } from "@/utils/array";
+import { processInBatches } from "@/utils/jobControl";
 import { getNextUpdatedAt } from "@/utils/timestamp";
-
-const BATCH_SIZE = 500;
 
 /** Applies `changes` to each item and sets its `updatedAt`, inside the caller's transaction. */
 export async function updateItemFields(connection, { itemIds, changes, now }) {
-  for (const batchIds of splitIntoBatches(itemIds, BATCH_SIZE)) {
+  await processInBatches(itemIds, {}, async (batchIds) => {
     const items = await itemRepository.getItemsByIds(connection, batchIds);
     await itemRepository.upsertItems(
       connection,
@@ -16,5 +14,5 @@ export async function updateItemFields(connection, { itemIds, changes, now }) {
         updatedAt: getNextUpdatedAt(now, item.updatedAt),
       })),
     );
-  }
+  });
 }

@@ -8,3 +8,9 @@ export function splitIntoBatches(values, batchSize) {
 export function toggleValue(values, value) {
   return values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
 }
+
+export function moveValue(values, fromIndex, toIndex) {
+  const movedValues = [...values];
+  movedValues.splice(toIndex, 0, ...movedValues.splice(fromIndex, 1));
+  return movedValues;
+}

@@ -8,8 +8,14 @@ export function getImageAttachments(attachments) {
   return attachments.filter((attachment) => !isPdfAttachment(attachment));
 }
 
-/** The first photo, or else the first image of any kind. Mirrors the list's thumbnail query. */
-export function getCoverAttachment(attachments) {
+/** The photos, or every image when there is no photo. The first is the list's thumbnail. */
+export function getCarouselAttachments(attachments) {
   const images = getImageAttachments(attachments);
-  return images.find((image) => image.kind === "photo") ?? images[0] ?? null;
+  const photos = images.filter((image) => image.kind === "photo");
+  return photos.length > 0 ? photos : images;
+}
+
+/** Whether moving `attachment` to the front would change the cover to it. */
+export function canBecomeCover(attachments, attachment) {
+  return getCarouselAttachments(attachments).indexOf(attachment) > 0;
 }

@@ -1,3 +1,5 @@
+export const BARCODE_CHECK_MESSAGE = "Check the barcode digits";
+
 const BARCODE_LENGTHS = [8, 12, 13];
 const GTIN_LENGTH = 14;
 
@@ -34,6 +36,13 @@ export function expandUpcE(barcode) {
 export function isValidBarcode(barcode) {
   if (!/^\d+$/.test(barcode) || !hasBarcodeLength(barcode)) return false;
   return passesGs1Check(barcode) || expandUpcE(barcode) !== null;
+}
+
+/** Until `isComplete`, only 13 digits count, since 8 and 12 can be the start of a longer code. */
+export function hasWrongCheckDigit(typedText, { isComplete }) {
+  const barcode = removeBarcodeSeparators(typedText);
+  const hasFinalLength = isComplete ? hasBarcodeLength(barcode) : barcode.length === 13;
+  return hasFinalLength && !isValidBarcode(barcode);
 }
 
 /** Key under which the UPC-E, UPC-A and EAN-13 forms of one product are equal. */

@@ -1,6 +1,8 @@
 import { JobCancelledError } from "@/errors/appErrors";
+import { splitIntoBatches } from "./array";
 
 const TIME_SLICE_MS = 40;
+const BATCH_SIZE = 500;
 
 /**
  * Returns an async function that a long job awaits between steps. File calls are synchronous, so
@@ -19,4 +21,13 @@ export function createCheckpoint({ signal, onProgress } = {}) {
     }
     if (signal?.aborted) throw new JobCancelledError("Job cancelled: signal is aborted");
   };
+}
+
+/** Awaits `processBatch` for successive slices of `values`, with a checkpoint before each. */
+export async function processInBatches(values, { label, passCheckpoint }, processBatch) {
+  const batches = splitIntoBatches(values, BATCH_SIZE);
+  for (const [index, batch] of batches.entries()) {
+    await passCheckpoint?.({ label, fraction: index / batches.length });
+    await processBatch(batch);
+  }
 }

@@ -50,6 +50,18 @@ export function parsePriceMinor(text, decimalSeparator) {
   return priceMinor > MAX_PRICE_MINOR ? { error: "The price is too large" } : { priceMinor };
 }
 
+/** Returns the decimal separator that `text` proves, "ambiguous", or null when it proves none. */
+export function detectDecimalSeparator(text) {
+  const amount = normalizeAmountText(text);
+  const [pointIndex, commaIndex] = [".", ","].map((separator) =>
+    findDecimalIndex(amount, separator),
+  );
+  if (!/^[\d.,]+$/.test(amount) || /^\d+$/.test(amount)) return null;
+  if (pointIndex !== commaIndex) return "ambiguous";
+  if (pointIndex !== -1) return amount[pointIndex];
+  return amount.includes(".") ? "," : ".";
+}
+
 /** Formats `priceMinor` as plain digits that `parsePriceMinor` reads back unchanged. */
 export function formatPriceDigits(priceMinor, decimalSeparator) {
   const digits = String(priceMinor).padStart(3, "0");

@@ -1,3 +1,5 @@
+import { OWNERSHIP_STATUS_LABELS } from "@/constants/item";
+
 /** Key for comparing text regardless of case and spacing. Accents stay significant. */
 export function getCaseKey(text) {
   return text.normalize("NFC").trim().replace(/\s+/g, " ").toLowerCase();
@@ -14,4 +16,9 @@ export function formatCount(count, singular, plural = `${singular}s`) {
 
 export function formatBrandAndModel({ brand, model }) {
   return [brand, model].filter(Boolean).join(" · ");
+}
+
+export function formatOwnershipStatus({ ownershipStatus, ownershipStatusDate }, formatDate) {
+  const label = OWNERSHIP_STATUS_LABELS[ownershipStatus];
+  return ownershipStatusDate ? `${label} on ${formatDate(ownershipStatusDate)}` : label;
 }

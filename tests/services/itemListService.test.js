@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { ITEM_SORT_LABELS } from "@/constants/item";
 import { getWarrantyState } from "@/utils/warranty";
 import { seedGeneratedItems } from "../../dev/sampleData/seedGeneratedItems";

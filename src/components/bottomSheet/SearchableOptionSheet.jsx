@@ -3,7 +3,7 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { SecondaryText } from "@/components/common/AppText";
 import { SearchBar } from "@/components/input/SearchBar";
-import { SPACING } from "@/constants/theme";
+import { CONTENT_COLUMN, SPACING } from "@/constants/theme";
 import { foldText } from "@/utils/searchText";
 import { OptionRow } from "./OptionSheet";
 import { Sheet } from "./Sheet";
@@ -32,7 +32,7 @@ function SearchableOptions({ title, searchLabel, options, createOption, ...rowPr
         ListEmptyComponent={<SecondaryText style={styles.padded}>Nothing found</SecondaryText>}
         initialNumToRender={14}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingBottom }}
+        contentContainerStyle={[CONTENT_COLUMN, { paddingBottom }]}
       />
     </>
   );
@@ -53,5 +53,5 @@ export function SearchableOptionSheet({ isVisible, onClose, onSelect, ...listPro
 }
 
 const styles = StyleSheet.create({
-  padded: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  padded: { ...CONTENT_COLUMN, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
 });

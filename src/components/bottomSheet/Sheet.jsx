@@ -1,10 +1,10 @@
 import BottomSheet, { BottomSheetBackdrop } from "@gorhom/bottom-sheet";
-import { useEffect, useRef } from "react";
+import { useEffect, useLayoutEffect, useRef } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { Portal, useTheme } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useDebounce } from "use-debounce";
-import { CONTENT_COLUMN, RADII, SPACING } from "@/constants/theme";
+import { RADII, SPACING } from "@/constants/theme";
 import { useBackHandler } from "@/hooks/useBackHandler";
 
 const ANIMATION_CONFIG = { duration: 220 };
@@ -37,7 +37,6 @@ function MountedSheet({ isVisible, onClose, isFullHeight, children }) {
   useBackHandler(isVisible, onClose);
 
   useEffect(() => {
-    Keyboard.dismiss();
     if (isVisible) sheetRef.current?.snapToIndex(0);
     else sheetRef.current?.close();
   }, [isVisible]);
@@ -65,7 +64,6 @@ function MountedSheet({ isVisible, onClose, isFullHeight, children }) {
         backdropComponent={Backdrop}
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
-        containerStyle={styles.container}
         onClose={onClose}
       >
         {children}
@@ -80,6 +78,14 @@ function MountedSheet({ isVisible, onClose, isFullHeight, children }) {
  */
 export function Sheet(props) {
   const [wasVisible] = useDebounce(props.isVisible, ANIMATION_CONFIG.duration);
+
+  // Runs before the portal mounts the content, so a field in the sheet can still take the focus.
+  useLayoutEffect(() => {
+    if (!props.isVisible) return undefined;
+    Keyboard.dismiss();
+    return () => Keyboard.dismiss();
+  }, [props.isVisible]);
+
   if (!props.isVisible && !wasVisible) return null;
   return (
     <Portal>
@@ -89,7 +95,6 @@ export function Sheet(props) {
 }
 
 const styles = StyleSheet.create({
-  container: { ...CONTENT_COLUMN, marginHorizontal: "auto" },
   closing: { pointerEvents: "none" },
   background: {
     borderTopLeftRadius: RADII.sheet,

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppText } from "@/components/common/AppText";
-import { SPACING } from "@/constants/theme";
+import { CONTENT_COLUMN, SPACING } from "@/constants/theme";
 
 /** The padding that keeps a sheet's content above the keyboard and the home indicator. */
 export function useSheetBottomPadding() {
@@ -23,7 +23,10 @@ export function SheetTitle({ title }) {
 export function SheetContent({ title, isPadded, children }) {
   const paddingBottom = useSheetBottomPadding();
   return (
-    <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+    <BottomSheetScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={CONTENT_COLUMN}
+    >
       <SheetTitle title={title} />
       <View style={[isPadded && styles.padded, { paddingBottom }]}>{children}</View>
     </BottomSheetScrollView>
@@ -31,6 +34,11 @@ export function SheetContent({ title, isPadded, children }) {
 }
 
 const styles = StyleSheet.create({
-  title: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
+  title: {
+    ...CONTENT_COLUMN,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.sm,
+  },
   padded: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, gap: SPACING.md },
 });

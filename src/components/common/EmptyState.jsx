@@ -16,7 +16,7 @@ export function StateMessage({ icon, tone, illustration, title, message, childre
           {message}
         </AppText>
       </View>
-      <View style={styles.actions}>{children}</View>
+      {children && <View style={styles.actions}>{children}</View>}
     </View>
   );
 }

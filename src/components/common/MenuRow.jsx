@@ -11,6 +11,7 @@ export function MenuRow({
   label,
   description,
   value,
+  valueColor = "onSurfaceVariant",
   tone,
   trailingIcon = "chevron-right",
   trailingColor,
@@ -29,7 +30,11 @@ export function MenuRow({
           <AppText variant="labelLarge" color={tone} style={styles.text}>
             {label}
           </AppText>
-          {value ? <SecondaryText style={styles.text}>{value}</SecondaryText> : null}
+          {value ? (
+            <SecondaryText color={valueColor} style={styles.text}>
+              {value}
+            </SecondaryText>
+          ) : null}
         </View>
         {description ? <SecondaryText numberOfLines={3}>{description}</SecondaryText> : null}
       </View>

@@ -1,5 +1,6 @@
-import { keepPreviousData, useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { keepPreviousData, useInfiniteQuery, useMutation, useQuery } from "@tanstack/react-query";
 import { useServices } from "@/contexts/ServicesContext";
+import { selectItems } from "@/hooks/store/useItemListStore";
 import { queryKeys } from "./queryKeys";
 import { useRecordMutation } from "./useRecordMutation";
 
@@ -48,8 +49,13 @@ export function useFieldValuesQuery(field, { enabled = true } = {}) {
   });
 }
 
+export function useSelectAllMutation() {
+  const { itemListService } = useServices();
+  return useMutation({ mutationFn: itemListService.listMatchingItemIds, onSuccess: selectItems });
+}
+
 export function useSaveItemMutation() {
-  return useRecordMutation(useServices().itemService.saveItem);
+  return useRecordMutation(useServices().itemService.saveItem, { meta: { showsOwnError: true } });
 }
 
 export function useUpdateItemsMutation() {

@@ -16,6 +16,11 @@ export function setFilters(filters) {
   useItemListStore.setState({ filters });
 }
 
+export function removeCategoryFilter(categoryId) {
+  const { filters } = useItemListStore.getState();
+  setFilters({ ...filters, categoryIds: filters.categoryIds.filter((id) => id !== categoryId) });
+}
+
 /** Replaces the search, the filters and the selection with `filters` alone. */
 export function resetItemList(filters = {}) {
   useItemListStore.setState({

@@ -1,0 +1,74 @@
+import Papa from "papaparse";
+import { MAX_SPREADSHEET_COLUMNS, MAX_SPREADSHEET_ROWS } from "@/constants/spreadsheet";
+import { InvalidSpreadsheetError } from "@/errors/fileErrors";
+import { countKnownHeaders } from "./headers";
+
+const DELIMITERS = [",", ";", "\t"];
+const HEADER_SEARCH_ROW_COUNT = 50;
+const ROWS_PER_STEP = 5000;
+
+/** Without `fastMode: false`, Papa would split the whole text before it applies `preview`. */
+function parseLeadingRows(text, delimiter, rowCount) {
+  return Papa.parse(text, { delimiter, newline: "\n", preview: rowCount, fastMode: false });
+}
+
+function countFilledCells(cells) {
+  return cells.filter((cell) => cell.trim() !== "").length;
+}
+
+/** The header is the first row with the most known headers, or else with the most filled cells. */
+function findHeader(text) {
+  const candidates = DELIMITERS.flatMap((delimiter) =>
+    parseLeadingRows(text, delimiter, HEADER_SEARCH_ROW_COUNT).data.map((cells, rowIndex) => {
+      const leadingCells = cells.slice(0, MAX_SPREADSHEET_COLUMNS);
+      const knownCount = countKnownHeaders(leadingCells);
+      return { delimiter, rowIndex, knownCount, filledCount: countFilledCells(leadingCells) };
+    }),
+  );
+  const hasKnownHeader = candidates.some(({ knownCount }) => knownCount > 0);
+  const getScore = ({ knownCount, filledCount }) =>
+    hasKnownHeader ? knownCount : Math.min(filledCount, 2);
+  return candidates.sort(
+    (first, second) => getScore(second) - getScore(first) || first.rowIndex - second.rowIndex,
+  )[0];
+}
+
+/** Returns the non-empty rows from `rowIndex` on as `{ rowNumber, cells }`, with trimmed cells. */
+async function parseRows(text, { delimiter, rowIndex: firstRowIndex }, passCheckpoint) {
+  const rows = [];
+  let rowCount = 0;
+  for (let offset = 0; offset < text.length;) {
+    await passCheckpoint({ label: "Reading rows…", fraction: offset / text.length });
+    const { data, errors, meta } = parseLeadingRows(text.slice(offset), delimiter, ROWS_PER_STEP);
+    if (errors.length > 0) {
+      throw new InvalidSpreadsheetError("unclosedQuote", {
+        rowNumber: rowCount + errors[0].row + 1,
+      });
+    }
+    for (const rawCells of data) {
+      rowCount += 1;
+      const cells = rawCells.map((cell) => cell.trim());
+      while (cells.at(-1) === "") cells.pop();
+      if (cells.length > MAX_SPREADSHEET_COLUMNS)
+        throw new InvalidSpreadsheetError("tooManyColumns");
+      if (cells.length > 0 && rowCount > firstRowIndex) rows.push({ rowNumber: rowCount, cells });
+    }
+    if (rows.length - 1 > MAX_SPREADSHEET_ROWS) throw new InvalidSpreadsheetError("tooManyRows");
+    offset = meta.truncated ? offset + meta.cursor : text.length;
+  }
+  return rows;
+}
+
+/** Returns `{ rows, columnCount, hasKnownHeaders }`. The first row is the likeliest header. */
+export async function parseSheet(fileText, passCheckpoint) {
+  const text = fileText.replace(/\r\n?/g, "\n").replaceAll("\ufeff", "");
+  if (text.trim() === "") throw new InvalidSpreadsheetError("empty");
+  const header = findHeader(text);
+  const rows = await parseRows(text, header, passCheckpoint);
+  if (rows.length === 0) throw new InvalidSpreadsheetError("empty");
+  return {
+    rows,
+    columnCount: rows.reduce((count, { cells }) => Math.max(count, cells.length), 0),
+    hasKnownHeaders: header.knownCount > 0,
+  };
+}
