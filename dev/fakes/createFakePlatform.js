@@ -62,7 +62,11 @@ export function createFakePlatform(overrides) {
     haptics: { notifySuccess: ignoreCall, notifySelection: ignoreCall },
     linking: { openSettings: ignoreCall, openUrl: ignoreCall },
     keepAwake: { activate: ignoreCall, deactivate: ignoreCall },
-    appearance: { hideSplashScreen: ignoreCall, setColorScheme: ignoreCall },
+    appearance: {
+      holdSplashScreen: ignoreCall,
+      hideSplashScreen: ignoreCall,
+      setColorScheme: ignoreCall,
+    },
     ...overrides,
   };
 }

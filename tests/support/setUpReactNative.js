@@ -1,4 +1,7 @@
+import { configure } from "@testing-library/react-native";
 import "react-native-gesture-handler/jestSetup";
+
+configure({ asyncUtilTimeout: 10_000 });
 
 jest.mock("react-native-worklets", () => require("react-native-worklets/lib/module/mock"));
 jest.mock("react-native-keyboard-controller", () =>
@@ -18,3 +21,11 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
 }));
 
 require("react-native-reanimated").setUpTests();
+
+// Jest's views have no native handles, and the sheet warns about a scroll view without one.
+jest.mock("@gorhom/bottom-sheet/src/utilities/findNodeHandle", () => ({ findNodeHandle: () => 1 }));
+
+// The app runs on real timers and real SQLite, so it also updates between a test's actions.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});

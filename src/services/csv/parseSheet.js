@@ -33,6 +33,13 @@ function findHeader(text) {
   )[0];
 }
 
+/** People type a space after the delimiter, and Papa sees a quoted cell only at its very start. */
+function trimBeforeQuotes(text, delimiter) {
+  if (!text.includes(' "')) return text;
+  const quotedCell = `(^|${delimiter}) *("[^"]*(?:""[^"]*)*") *(?=${delimiter}|$)`;
+  return text.replace(new RegExp(quotedCell, "gm"), "$1$2");
+}
+
 /** Returns the non-empty rows from `rowIndex` on as `{ rowNumber, cells }`, with trimmed cells. */
 async function parseRows(text, { delimiter, rowIndex: firstRowIndex }, passCheckpoint) {
   const rows = [];
@@ -62,9 +69,9 @@ async function parseRows(text, { delimiter, rowIndex: firstRowIndex }, passCheck
 /** Returns `{ rows, columnCount, hasKnownHeaders }`. The first row is the likeliest header. */
 export async function parseSheet(fileText, passCheckpoint) {
   const text = fileText.replace(/\r\n?/g, "\n").replaceAll("\ufeff", "");
-  if (text.trim() === "") throw new InvalidSpreadsheetError("empty");
+  if (!/[^\s,;"]/.test(text)) throw new InvalidSpreadsheetError("empty");
   const header = findHeader(text);
-  const rows = await parseRows(text, header, passCheckpoint);
+  const rows = await parseRows(trimBeforeQuotes(text, header.delimiter), header, passCheckpoint);
   if (rows.length === 0) throw new InvalidSpreadsheetError("empty");
   return {
     rows,

@@ -1,0 +1,56 @@
+import { screen } from "@testing-library/react-native";
+import { createTestApp, findControl, launchApp, waitUntilAbsent } from "../support/renderApp";
+
+async function launchWithKitchen() {
+  const app = await createTestApp();
+  const { id: categoryId } = await app.categoryService.saveCategory({ name: "KÜCHE" });
+  await app.addItem({ name: "Kettle", categoryId });
+  await app.addItem({ name: "Ladder" });
+  await app.launch();
+  await app.tap("Categories");
+  return app;
+}
+
+test("a fresh install has no categories, and adds a suggested one with a tap", async () => {
+  const app = await launchApp();
+  await app.tap("Categories");
+  await screen.findByText("No categories yet");
+
+  await app.tap("Tools");
+
+  expect(await findControl("Tools, 0 items")).toBeOnTheScreen();
+});
+
+test("renames a category and changes its icon", async () => {
+  const app = await launchWithKitchen();
+
+  await app.tap("More for KÜCHE", "Rename or change icon", "Fridge icon");
+  await app.fill({ "Category name": "Pantry" });
+  await app.tap("Save category");
+
+  await findControl("Pantry, 1 item");
+  expect(await app.categoryService.listCategories()).toMatchObject([{ icon: "fridge-outline" }]);
+});
+
+test.each([
+  [" küche ", "A category with this name exists"],
+  ["uncategorized", "This name is for items without a category"],
+])("refuses the name %j", async (name, expectedMessage) => {
+  const app = await launchWithKitchen();
+
+  await app.tap("New category");
+  await app.fill({ "Category name": name });
+  await app.tap("Save category");
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+});
+
+test("a tap shows the category's items", async () => {
+  const app = await launchWithKitchen();
+
+  await app.tap("KÜCHE, 1 item");
+
+  await screen.findByText("Kettle");
+  await waitUntilAbsent("Ladder");
+  expect(await findControl("Remove filter KÜCHE")).toBeOnTheScreen();
+});
