@@ -8,21 +8,6 @@ const VIEWPORTS = {
   tablet: { width: 820, height: 1180 },
 };
 
-/** A browser has no system text size, so this doubles all text, including what the app caps. */
-function doubleTextSize() {
-  const elements = [...document.querySelectorAll("[dir=auto], h1, input, textarea")];
-  const sizes = elements.map((element) => {
-    const { fontSize, lineHeight, fontFamily } = getComputedStyle(element);
-    return { element, fontSize, lineHeight, isIcon: fontFamily.includes("material-community") };
-  });
-  for (const { element, fontSize, lineHeight } of sizes.filter(({ isIcon }) => !isIcon)) {
-    Object.assign(element.style, {
-      fontSize: `calc(2 * ${fontSize})`,
-      lineHeight: `calc(2 * ${lineHeight})`,
-    });
-  }
-}
-
 for (const sceneName of Object.keys(SCENES)) {
   test(sceneName, async ({ app, page }) => {
     async function captureVariant(variantName, settleMs) {
@@ -41,7 +26,7 @@ for (const sceneName of Object.keys(SCENES)) {
     await page.setViewportSize(VIEWPORTS[390]);
     await page.emulateMedia({ colorScheme: "light" });
     await page.waitForTimeout(ANIMATION_SETTLE_MS);
-    await page.evaluate(doubleTextSize);
+    await page.evaluate(() => window.simulateTextScale(2));
     await captureVariant("390-large-text", ANIMATION_SETTLE_MS);
   });
 }

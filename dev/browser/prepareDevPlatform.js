@@ -6,10 +6,13 @@ import { createBrowserFileSystem, createPersistentFileMap } from "./browserFileS
 import { createBrowserMedia } from "./browserMedia";
 import { BrowserCalendar, createBrowserCamera } from "./browserViews";
 import { SCENARIOS } from "./scenarios";
+import { installTextScaleSimulation } from "./textScale";
 
 /** With a mouse and a wide window, the app is shown in a column as wide as a phone. */
 const PREVIEW_CSS = `
   input, textarea { outline: none; }
+  /* Focusing a control would scroll a sheet's clipped container. */
+  [role=dialog] > div { overflow: clip !important; }
   @media (hover: hover) and (min-width: 600px) {
     body { background: #8a979e; }
     #root { max-width: 390px; max-height: 880px; margin: auto; overflow: hidden; position: relative; }
@@ -52,6 +55,7 @@ export async function prepareDevPlatform() {
   document.head.append(
     Object.assign(document.createElement("style"), { textContent: PREVIEW_CSS }),
   );
+  installTextScaleSimulation();
   const scenarioName = new URLSearchParams(window.location.search).get("scenario");
   const scenario = SCENARIOS[scenarioName ?? "sample"];
   if (!scenario) {

@@ -33,7 +33,12 @@ const rejectWith = (message) => () => Promise.reject(new Error(message));
 export const SCENARIOS = {
   empty: {},
   sample: { seed: seedSamples },
-  large: { seed: (services) => seedGeneratedItems(services, LARGE_ITEM_COUNT) },
+  large: {
+    async seed(services) {
+      await seedGeneratedItems(services, LARGE_ITEM_COUNT);
+      await services.settingsService.updateSettings({ lastBackupAt: new Date().toISOString() });
+    },
+  },
   "long-text": {
     seed: (services) => seedSamples(services, [LONG_TEXT_ITEM, ...SAMPLE_ITEMS.slice(0, 3)]),
   },

@@ -19,7 +19,12 @@ export const FONTS = {
   medium: "Inter_500Medium",
   semibold: "Inter_600SemiBold",
   bold: "Inter_700Bold",
-  mono: "JetBrainsMono_500Medium",
+};
+
+/** The font's contextual ligatures would join characters such as "--" in a serial. */
+export const IDENTIFIER_FONT = {
+  fontFamily: "JetBrainsMono_500Medium",
+  fontVariant: ["no-contextual"],
 };
 
 const LIGHT_TOKENS = {
@@ -69,7 +74,7 @@ const MEDIA_TOKENS = {
   media: "#000000",
   onMedia: "#FFFFFF",
   mediaScrim: "rgba(0, 0, 0, 0.62)",
-  mediaControl: "rgba(72, 72, 72, 0.85)",
+  mediaControl: "#454545",
   mediaAccent: DARK_TOKENS.primary,
 };
 
@@ -91,7 +96,7 @@ const TYPE_SCALE = {
   labelLarge: createFont(FONTS.medium, 16, 22),
   labelMedium: createFont(FONTS.semibold, 12, 16),
   labelSmall: createFont(FONTS.regular, 12, 16),
-  identifier: createFont(FONTS.mono, 16, 22, 0.4),
+  identifier: { ...createFont(IDENTIFIER_FONT.fontFamily, 16, 22, 0.4), ...IDENTIFIER_FONT },
 };
 
 /** Derives every remaining Material role from the tokens, so that no default purple shows. */

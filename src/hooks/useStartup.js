@@ -2,7 +2,7 @@ import { useEffect, useState } from "react";
 import { startServices } from "@/services/startServices";
 import { createQueryClient } from "./queries/createQueryClient";
 import { queryKeys } from "./queries/queryKeys";
-import { addDraft } from "./store/useDraftStore";
+import { setDraft } from "./store/useDraftStore";
 
 // Android remounts the app in the same JavaScript runtime when it recreates the activity. Starting
 // the services again would open a second queue, and clean up under a job that is still running.
@@ -13,7 +13,7 @@ async function startApp(platform) {
   servicesByPlatform.set(platform, services);
   const queryClient = createQueryClient();
   queryClient.setQueryData(queryKeys.settings, await services.settingsService.getSettings());
-  (await services.draftService.listDrafts()).forEach(addDraft);
+  (await services.draftService.listDrafts()).forEach(setDraft);
   return { services, queryClient };
 }
 

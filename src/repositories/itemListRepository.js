@@ -2,7 +2,7 @@ import { JPEG_MIME_TYPE } from "@/constants/files";
 import { getBarcodeKey } from "@/utils/barcode";
 import { getIdentifierKey } from "@/utils/searchText";
 import { buildMatchCondition, buildWarrantyCondition } from "./itemConditions";
-import { ITEM_SELECT_LIST, toItem } from "./itemRows";
+import { ITEM_JSON_ARGUMENTS, selectItemObjects } from "./itemRows";
 import { IN_JSON_ARRAY } from "./sqlFragments";
 
 const SORT_ORDERS = {
@@ -12,25 +12,26 @@ const SORT_ORDERS = {
   dateAdded: { column: "created_at", direction: "DESC", operator: "<" },
 };
 
-const ROW_SELECT_LIST = `${ITEM_SELECT_LIST},
-  categories.name AS categoryName,
-  categories.icon AS categoryIcon,
-  (SELECT file_path FROM attachments
-   WHERE item_id = items.id AND mime_type = '${JPEG_MIME_TYPE}'
-   ORDER BY kind <> 'photo', sort_order LIMIT 1) AS coverFilePath`;
+const ROW_JSON_ARGUMENTS = `${ITEM_JSON_ARGUMENTS},
+  'categoryName', categories.name,
+  'categoryIcon', categories.icon,
+  'coverFilePath', (SELECT file_path FROM attachments
+    WHERE item_id = items.id AND mime_type = '${JPEG_MIME_TYPE}'
+    ORDER BY kind <> 'photo', sort_order LIMIT 1)`;
 const CATEGORY_JOIN = "LEFT JOIN categories ON categories.id = items.category_id";
 
 /** Returns the owned items that follow `lastItem`, by keyset, so every page costs the same. */
-export async function listOwnedItems(connection, { sort, lastItem, limit }) {
+export function listOwnedItems(connection, { sort, lastItem, limit }) {
   const { column, direction, operator } = SORT_ORDERS[sort];
   const keysetSql = lastItem ? `AND (items.${column}, items.id) ${operator} (?, ?)` : "";
-  const rows = await connection.getAll(
-    `SELECT ${ROW_SELECT_LIST}, items.${column} AS sortKey FROM items ${CATEGORY_JOIN}
+  return selectItemObjects(
+    connection,
+    `SELECT json_object(${ROW_JSON_ARGUMENTS}, 'sortKey', items.${column}) AS item
+     FROM items ${CATEGORY_JOIN}
      WHERE ownership_status = 'owned' ${keysetSql}
      ORDER BY items.${column} ${direction}, items.id ${direction} LIMIT ?`,
     lastItem ? [lastItem.sortKey, lastItem.id, limit] : [limit],
   );
-  return rows.map(toItem);
 }
 
 export async function summarizeOwnedItems(connection, today) {
@@ -87,21 +88,21 @@ export async function findMatches(connection, { terms, filters, sort, today }) {
 }
 
 /** Returns list rows in the order of `itemIds`. */
-export async function listItemsByIds(connection, itemIds) {
-  const rows = await connection.getAll(
-    `SELECT ${ROW_SELECT_LIST} FROM json_each(?) AS ids
+export function listItemsByIds(connection, itemIds) {
+  return selectItemObjects(
+    connection,
+    `SELECT json_object(${ROW_JSON_ARGUMENTS}) AS item FROM json_each(?) AS ids
      JOIN items ON items.id = ids.value ${CATEGORY_JOIN} ORDER BY ids.key`,
     [JSON.stringify(itemIds)],
   );
-  return rows.map(toItem);
 }
 
 /** Returns list rows for the items whose serial or barcode equals one of `codes`. */
-export async function listItemsByCodes(connection, codes) {
-  const rows = await connection.getAll(
-    `SELECT ${ROW_SELECT_LIST} FROM items ${CATEGORY_JOIN}
+export function listItemsByCodes(connection, codes) {
+  return selectItemObjects(
+    connection,
+    `SELECT json_object(${ROW_JSON_ARGUMENTS}) AS item FROM items ${CATEGORY_JOIN}
      WHERE serial_key ${IN_JSON_ARRAY} OR barcode_key ${IN_JSON_ARRAY} ORDER BY name_sort_key`,
     [JSON.stringify(codes.map(getIdentifierKey)), JSON.stringify(codes.map(getBarcodeKey))],
   );
-  return rows.map(toItem);
 }

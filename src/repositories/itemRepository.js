@@ -1,7 +1,12 @@
 import { getBarcodeKey } from "@/utils/barcode";
 import { getIdentifierKey } from "@/utils/searchText";
 import { getCaseKey } from "@/utils/text";
-import { ITEM_SELECT_LIST, toItem, toItemParameters, UPSERT_ITEM_SQL } from "./itemRows";
+import {
+  ITEM_JSON_ARGUMENTS,
+  selectItemObjects,
+  toItemParameters,
+  UPSERT_ITEM_SQL,
+} from "./itemRows";
 import { IN_JSON_ARRAY } from "./sqlFragments";
 
 const SUGGESTION_COLUMNS = {
@@ -10,12 +15,9 @@ const SUGGESTION_COLUMNS = {
   storageLocation: "storage_location",
 };
 
-async function selectItems(connection, clauses, parameters) {
-  const rows = await connection.getAll(
-    `SELECT ${ITEM_SELECT_LIST} FROM items ${clauses}`,
-    parameters,
-  );
-  return rows.map(toItem);
+function selectItems(connection, clauses, parameters) {
+  const sql = `SELECT json_object(${ITEM_JSON_ARGUMENTS}) AS item FROM items ${clauses}`;
+  return selectItemObjects(connection, sql, parameters);
 }
 
 export function upsertItems(connection, items) {

@@ -2,7 +2,7 @@ import { getBarcodeKey } from "@/utils/barcode";
 import { buildSearchText, getIdentifierKey, getNaturalSortKey } from "@/utils/searchText";
 import { getCaseKey } from "@/utils/text";
 import { itemSchema } from "@/validation/itemSchema";
-import { buildSelectList, buildUpsertSql } from "./sqlFragments";
+import { buildJsonArguments, buildUpsertSql } from "./sqlFragments";
 
 /** Values of `warranty_sort_key` that sort after every date. */
 export const LIFETIME_WARRANTY_KEY = "lifetime";
@@ -24,7 +24,7 @@ const DERIVED_FIELDS = {
 };
 const DERIVATIONS = Object.values(DERIVED_FIELDS);
 
-export const ITEM_SELECT_LIST = buildSelectList("items", STORED_FIELDS);
+export const ITEM_JSON_ARGUMENTS = buildJsonArguments("items", STORED_FIELDS);
 
 export const UPSERT_ITEM_SQL = buildUpsertSql("items", [
   ...STORED_FIELDS,
@@ -39,6 +39,15 @@ export function toItemParameters(item) {
   ];
 }
 
-export function toItem(row) {
-  return { ...row, hasLifetimeWarranty: row.hasLifetimeWarranty === 1 };
+/**
+ * Runs `sql`, which selects one `json_object` as `item`. A driver converts every selected value
+ * separately, which for an item's many columns costs more than the query does.
+ */
+export async function selectItemObjects(connection, sql, parameters) {
+  const rows = await connection.getAll(sql, parameters);
+  return rows.map((row) => {
+    const item = JSON.parse(row.item);
+    item.hasLifetimeWarranty = item.hasLifetimeWarranty === 1;
+    return item;
+  });
 }

@@ -10,6 +10,11 @@ export function buildSelectList(table, fields) {
   return fields.map((field) => `${table}.${toColumnName(field)} AS ${field}`).join(", ");
 }
 
+/** Like `buildSelectList`, as the arguments of SQLite's `json_object`. */
+export function buildJsonArguments(table, fields) {
+  return fields.map((field) => `'${field}', ${table}.${toColumnName(field)}`).join(", ");
+}
+
 /** INSERT OR REPLACE would delete the row first, and cascade to its children. */
 export function buildUpsertSql(table, fields) {
   const columns = fields.map(toColumnName);

@@ -7,6 +7,7 @@ import { ScrollContent } from "@/components/layout/ScrollContent";
 import { ReportOptions } from "@/components/report/ReportOptions";
 import { ReportParts } from "@/components/report/ReportParts";
 import { BUYER_SHEET_OPTIONS, INSURANCE_REPORT_OPTIONS } from "@/constants/report";
+import { useItemQuery } from "@/hooks/queries/itemQueries";
 import { useCreateReportMutation } from "@/hooks/queries/reportQueries";
 import { getSelectedItemIds } from "@/hooks/store/useItemListStore";
 import { formatCount } from "@/utils/text";
@@ -14,6 +15,12 @@ import { formatCount } from "@/utils/text";
 function getReportedIds({ scope, itemId }) {
   if (scope === "all") return undefined;
   return scope === "selection" ? getSelectedItemIds() : [itemId];
+}
+
+function useReportSubject(selectedIds) {
+  const onlyItem = useItemQuery(selectedIds?.length === 1 ? selectedIds[0] : null).data;
+  if (!selectedIds) return "Everything you own";
+  return onlyItem?.name ?? formatCount(selectedIds.length, "item");
 }
 
 /** `scope` is "all", "selection", or "item" or "buyer" with an `itemId`. */
@@ -24,7 +31,7 @@ export function ReportScreen({ route }) {
     isBuyerSheet ? BUYER_SHEET_OPTIONS : INSURANCE_REPORT_OPTIONS,
   );
   const { mutate: createReport, data: parts, reset } = useCreateReportMutation();
-  const subject = selectedIds ? formatCount(selectedIds.length, "item") : "Everything you own";
+  const subject = useReportSubject(selectedIds);
 
   return (
     <Screen>

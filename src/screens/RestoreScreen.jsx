@@ -8,7 +8,7 @@ import { Screen } from "@/components/layout/Screen";
 import { useServices } from "@/contexts/ServicesContext";
 import { useApplyBackupMutation, useStageBackupMutation } from "@/hooks/queries/backupQueries";
 import { usePickedFile } from "@/hooks/usePickedFile";
-import { formatCount } from "@/utils/text";
+import { formatCount, formatRecordCounts } from "@/utils/text";
 
 function describeResult({
   addedItemCount,
@@ -17,7 +17,7 @@ function describeResult({
   addedAttachmentCount,
 }) {
   return [
-    `${formatCount(addedItemCount, "item")} and ${formatCount(addedAttachmentCount, "attachment")} restored.`,
+    `${formatRecordCounts(addedItemCount, addedAttachmentCount)} restored.`,
     updatedItemCount > 0 && `${formatCount(updatedItemCount, "item")} updated.`,
     unchangedItemCount > 0 && `${formatCount(unchangedItemCount, "item")} already up to date.`,
   ]

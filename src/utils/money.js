@@ -41,7 +41,8 @@ export function parsePriceMinor(text, decimalSeparator) {
   const decimalIndex = findDecimalIndex(amount, decimalSeparator);
   const integerText = decimalIndex === -1 ? amount : amount.slice(0, decimalIndex);
   const fractionText = decimalIndex === -1 ? "" : amount.slice(decimalIndex + 1);
-  const isGrouped = GROUPED_INTEGER.test(integerText) && !integerText.includes(amount[decimalIndex]);
+  const isGrouped =
+    GROUPED_INTEGER.test(integerText) && !integerText.includes(amount[decimalIndex]);
   if (!/^\d*$/.test(integerText) && !isGrouped) {
     return { error: "Check the commas and points in the price" };
   }

@@ -14,6 +14,13 @@ export function formatCount(count, singular, plural = `${singular}s`) {
   return `${count.toLocaleString()} ${count === 1 ? singular : plural}`;
 }
 
+export function formatRecordCounts(itemCount, attachmentCount) {
+  const itemText = formatCount(itemCount, "item");
+  return attachmentCount > 0
+    ? `${itemText} and ${formatCount(attachmentCount, "attachment")}`
+    : itemText;
+}
+
 export function formatBrandAndModel({ brand, model }) {
   return [brand, model].filter(Boolean).join(" · ");
 }

@@ -29,13 +29,21 @@ describe("restore", () => {
 
     await pickFile(app, "Restore from backup", backupJson);
     await screen.findByText("Adds 1 item and 1 attachment. Nothing is deleted.");
-    expect(
-      screen.getByText(/^Removes the 1 item and 0 attachments on this phone/),
-    ).toBeOnTheScreen();
+    expect(screen.getByText(/^Removes the 1 item on this phone/)).toBeOnTheScreen();
     await app.tap("Merge");
 
     expect(await screen.findByText("1 item and 1 attachment restored.")).toBeOnTheScreen();
     expect(await app.listStoredItems()).toHaveLength(2);
+  });
+
+  test("on a new phone, asks for notifications so that the reminders come back", async () => {
+    const app = await launchApp();
+    const items = [buildItemRecord({ warrantyExpiry: "2030-01-01" })];
+
+    await pickFile(app, "Restore from backup", JSON.stringify(buildBackup({ items })));
+    await app.tap("Merge");
+
+    await waitFor(() => expect(app.notifications.listScheduled()).toHaveLength(1));
   });
 
   test("leaving without a choice leaves no file", async () => {

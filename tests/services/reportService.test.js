@@ -94,7 +94,7 @@ test("users' text stays text in every field", async () => {
   expect(html.split("&lt;b class=&quot;x&quot;&gt;&amp;&lt;/b&gt;")).toHaveLength(11);
 });
 
-test("shows the cover, receipts and labels downscaled, and leaves out a missing image", async () => {
+test("shows the cover, receipts and labels downscaled, and notes a missing image", async () => {
   const { attachments } = await services.addItem({
     attachmentKinds: ["photo", "photo", "receipt", "label", "packaging", "receipt"],
   });
@@ -104,8 +104,9 @@ test("shows the cover, receipts and labels downscaled, and leaves out a missing 
   const [html] = await createReportHtml();
 
   expect(countImages(html)).toBe(3);
+  expect(toText(html)).toContain("Missing images 1");
   expect(createJpeg.mock.calls.map(([, { maxDimension }]) => maxDimension)).toEqual([
-    1400, 1400, 480,
+    480, 1400, 1400, 1400,
   ]);
 });
 

@@ -11,7 +11,7 @@ import { useFormatters } from "@/hooks/useFormatters";
 import { formatCount } from "@/utils/text";
 
 function describeChanges(lastBackupAt, changedCount) {
-  if (!lastBackupAt) return "A backup is your only copy if this phone is lost";
+  if (!lastBackupAt) return "Your records are only on this phone";
   if (changedCount === undefined) return "Checking for changes…";
   return changedCount === 0
     ? "No items changed since"

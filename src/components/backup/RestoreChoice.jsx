@@ -7,7 +7,7 @@ import { ScrollContent } from "@/components/layout/ScrollContent";
 import { SPACING } from "@/constants/theme";
 import { confirmAction } from "@/hooks/store/useFeedbackStore";
 import { useFormatters } from "@/hooks/useFormatters";
-import { formatCount } from "@/utils/text";
+import { formatCount, formatRecordCounts } from "@/utils/text";
 
 function ChoiceCard({ title, description, ...buttonProps }) {
   return (
@@ -27,7 +27,7 @@ function describeMerge({ addedItemCount, updatedItemCount, addedAttachmentCount 
   if (addedItemCount + updatedItemCount === 0) {
     return "This phone already has every item in the backup, or a newer version of it.";
   }
-  const additions = `${formatCount(addedItemCount, "item")} and ${formatCount(addedAttachmentCount, "attachment")}`;
+  const additions = formatRecordCounts(addedItemCount, addedAttachmentCount);
   const updates =
     updatedItemCount > 0
       ? ` Updates ${formatCount(updatedItemCount, "item")} to the backup's newer version.`
@@ -39,7 +39,7 @@ function describeMerge({ addedItemCount, updatedItemCount, addedAttachmentCount 
 export function RestoreChoice({ backup, preview, onRestore }) {
   const { formatTimestamp } = useFormatters();
   const { storedItemCount, storedAttachmentCount, mergeCounts } = preview;
-  const storedText = `${formatCount(storedItemCount, "item")} and ${formatCount(storedAttachmentCount, "attachment")}`;
+  const storedText = formatRecordCounts(storedItemCount, storedAttachmentCount);
   const backupText = formatCount(backup.items.length, "item");
   const removalText =
     storedItemCount > 0

@@ -1,11 +1,12 @@
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
-import { ActivityIndicator, ScrollView, StyleSheet, View } from "react-native";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 import { AttachmentTile, TILE_SIZE } from "@/components/attachment/AttachmentTile";
 import { Touchable } from "@/components/button/Touchable";
 import { AppText } from "@/components/common/AppText";
 import { Icon } from "@/components/common/Icon";
+import { WrappingRow } from "@/components/common/WrappingRow";
 import { RADII, SPACING } from "@/constants/theme";
 import { AttachmentEditSheet } from "./AttachmentEditSheet";
 
@@ -70,12 +71,7 @@ export function AttachmentStrip({
 
   return (
     <>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.strip}
-      >
+      <WrappingRow style={styles.strip}>
         {attachments.map((attachment, index) => (
           <AttachmentTile
             key={attachment.id}
@@ -93,7 +89,7 @@ export function AttachmentStrip({
             {...tileProps}
           />
         ))}
-      </ScrollView>
+      </WrappingRow>
       <AttachmentEditSheet
         {...sheet}
         attachments={attachments}
@@ -106,7 +102,7 @@ export function AttachmentStrip({
 }
 
 const styles = StyleSheet.create({
-  strip: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
+  strip: { rowGap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
   tile: {
     width: TILE_SIZE,
     height: TILE_SIZE,

@@ -5,7 +5,7 @@ import { CurrencySheet } from "@/components/bottomSheet/CurrencySheet";
 import { Button } from "@/components/button/Button";
 import { ColumnRow } from "@/components/common/ColumnRow";
 import { DateField } from "@/components/input/DateField";
-import { FIELD_HEIGHT, FIELD_LABEL_OFFSET } from "@/components/input/TextField";
+import { FIELD_LABEL_OFFSET, useFieldHeight } from "@/components/input/fieldMetrics";
 import { SPACING } from "@/constants/theme";
 import { useToday } from "@/contexts/TodayContext";
 import { useFieldFocus } from "@/hooks/form/useFieldFocus";
@@ -17,6 +17,7 @@ import { Suggestions } from "./Suggestions";
 function PurchaseDateField() {
   const purchaseDate = useWatch({ name: "purchaseDate" });
   const { setPurchaseDate } = useWarrantyLength();
+  const fieldHeight = useFieldHeight();
   const today = useToday();
   return (
     <View style={styles.dateRow}>
@@ -34,7 +35,7 @@ function PurchaseDateField() {
           variant="tonal"
           size="compact"
           maxFontSizeMultiplier={1.3}
-          style={styles.todayButton}
+          style={{ minHeight: fieldHeight, marginTop: FIELD_LABEL_OFFSET }}
           onPress={() => setPurchaseDate(today)}
         />
       )}
@@ -98,5 +99,4 @@ export function PurchaseFields() {
 const styles = StyleSheet.create({
   dateRow: { flexDirection: "row", alignItems: "flex-start", gap: SPACING.sm },
   dateField: { flex: 1 },
-  todayButton: { minHeight: FIELD_HEIGHT, marginTop: FIELD_LABEL_OFFSET },
 });

@@ -6,7 +6,7 @@ import { AppText } from "@/components/common/AppText";
 import { Icon } from "@/components/common/Icon";
 import { RADII, SPACING } from "@/constants/theme";
 import { FieldMessage } from "./FieldMessage";
-import { FIELD_HEIGHT, FIELD_LABEL_OFFSET } from "./TextField";
+import { FIELD_LABEL_OFFSET, FIELD_MAX_FONT_SCALE, useFieldHeight } from "./fieldMetrics";
 
 /** Looks like a TextField and opens a picker. With `onClear`, a set value can be removed. */
 export function PickerField({
@@ -19,17 +19,24 @@ export function PickerField({
   onClear,
 }) {
   const { colors } = useTheme();
+  const minHeight = useFieldHeight();
   const isClearable = Boolean(valueText && onClear);
   const labelColor = error ? "error" : "onSurfaceVariant";
   return (
     <View>
-      <View style={[styles.outline, { borderColor: error ? colors.error : colors.outline }]}>
+      <View
+        style={[styles.outline, { minHeight, borderColor: error ? colors.error : colors.outline }]}
+      >
         <Touchable
           aria-label={valueText ? `${label}, ${valueText}` : label}
           style={styles.target}
           onPress={onPress}
         >
-          <AppText color={valueText ? "onSurface" : labelColor} style={styles.value}>
+          <AppText
+            color={valueText ? "onSurface" : labelColor}
+            maxFontSizeMultiplier={FIELD_MAX_FONT_SCALE}
+            style={styles.value}
+          >
             {valueText || label}
           </AppText>
           {!isClearable && (
@@ -71,8 +78,8 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADII.input,
   },
-  target: { flex: 1, flexDirection: "row", alignItems: "center", minHeight: FIELD_HEIGHT - 2 },
-  value: { flex: 1, paddingLeft: SPACING.lg - 1, paddingVertical: SPACING.sm },
+  target: { flex: 1, flexDirection: "row", alignItems: "center", alignSelf: "stretch" },
+  value: { flex: 1, paddingLeft: SPACING.lg - 1, paddingVertical: SPACING.md },
   icon: { paddingRight: SPACING.md },
   label: {
     position: "absolute",

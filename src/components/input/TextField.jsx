@@ -1,13 +1,9 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { TextInput, useTheme } from "react-native-paper";
-import { FONTS, RADII } from "@/constants/theme";
+import { IDENTIFIER_FONT, RADII } from "@/constants/theme";
 import { FieldMessage } from "./FieldMessage";
-
-export const FIELD_HEIGHT = 50;
-
-/** The room above the outline for the floating label. */
-export const FIELD_LABEL_OFFSET = 6;
+import { FIELD_LABEL_OFFSET, FIELD_MAX_FONT_SCALE, useFieldHeight } from "./fieldMetrics";
 
 const IDENTIFIER_PROPS = {
   autoCapitalize: "characters",
@@ -18,6 +14,7 @@ const IDENTIFIER_PROPS = {
 /** `accessory` holds buttons at the end of the field. `isIdentifier` suits serials and codes. */
 export function TextField({ label, error, warning, accessory, isIdentifier, ...inputProps }) {
   const { colors } = useTheme();
+  const height = useFieldHeight();
   const [accessoryWidth, setAccessoryWidth] = useState(0);
   return (
     <View>
@@ -28,9 +25,9 @@ export function TextField({ label, error, warning, accessory, isIdentifier, ...i
           aria-label={label}
           error={Boolean(error)}
           autoComplete="off"
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={FIELD_MAX_FONT_SCALE}
           outlineStyle={styles.outline}
-          style={[!inputProps.multiline && styles.singleLine, { backgroundColor: colors.surface }]}
+          style={[!inputProps.multiline && { height }, { backgroundColor: colors.surface }]}
           contentStyle={[
             inputProps.multiline && styles.multiline,
             isIdentifier && styles.identifier,
@@ -55,9 +52,8 @@ export function TextField({ label, error, warning, accessory, isIdentifier, ...i
 
 const styles = StyleSheet.create({
   outline: { borderRadius: RADII.input },
-  singleLine: { height: FIELD_HEIGHT },
   multiline: { minHeight: 104 },
-  identifier: { fontFamily: FONTS.mono },
+  identifier: IDENTIFIER_FONT,
   accessory: {
     position: "absolute",
     top: FIELD_LABEL_OFFSET,

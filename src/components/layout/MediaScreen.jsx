@@ -21,7 +21,7 @@ export function MediaScreen({ title, headerAction, footer, children }) {
       <View style={styles.screen}>
         {isFocused && <StatusBar style="light" />}
         {children}
-        <View style={[styles.bar, { top }]}>
+        <View style={[styles.bar, { top: 0, paddingTop: top }, title && styles.scrim]}>
           <Header leading={closeButton} title={title} titleVariant="titleMedium">
             {headerAction}
           </Header>
@@ -37,5 +37,6 @@ export function MediaScreen({ title, headerAction, footer, children }) {
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: "hidden", backgroundColor: THEMES.dark.colors.media },
   bar: { position: "absolute", left: 0, right: 0, pointerEvents: "box-none" },
+  scrim: { backgroundColor: THEMES.dark.colors.mediaScrim },
   footer: { ...CONTENT_COLUMN, padding: SPACING.lg, gap: SPACING.sm, pointerEvents: "box-none" },
 });

@@ -29,7 +29,7 @@ function ItemSearchBar() {
     <View style={styles.search}>
       <SearchBar
         label="Search items"
-        placeholder="Search name, serial, location…"
+        placeholder="Name, serial, location…"
         value={searchText}
         onChangeText={setSearchText}
       >

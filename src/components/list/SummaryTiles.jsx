@@ -9,11 +9,15 @@ import { setFilters, useItemListStore } from "@/hooks/store/useItemListStore";
 import { useFormatters } from "@/hooks/useFormatters";
 
 const PENDING_VALUE = "…";
+const MAX_LARGE_VALUE_LENGTH = 10;
 
 function TileText({ values: [mainValue, ...otherValues], label, color }) {
   return (
     <>
-      <AppText variant="titleLarge" color={color}>
+      <AppText
+        variant={mainValue.length > MAX_LARGE_VALUE_LENGTH ? "titleMedium" : "titleLarge"}
+        color={color}
+      >
         {mainValue}
       </AppText>
       {otherValues.map((value) => (

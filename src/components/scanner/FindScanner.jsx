@@ -62,7 +62,7 @@ export function FindScanner({ onOpenItem, onAddItem, onEnterManually }) {
 
   return (
     <ScannerView
-      hint="Point at a barcode or serial label to find its item"
+      hint="Point at a barcode or serial"
       barcodeTypes={BARCODE_TYPES}
       isPaused={code !== null}
       onCodeRead={handleCodeRead}

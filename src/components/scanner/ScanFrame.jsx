@@ -52,8 +52,8 @@ export function ScanFrame({ hint, isPaused }) {
         ))}
         {!isPaused && <SweepLine />}
       </View>
-      <AppText variant="labelLarge" color="onMedia" maxFontSizeMultiplier={1.4} style={styles.hint}>
-        {isPaused ? " " : hint}
+      <AppText variant="labelLarge" color="onMedia" maxFontSizeMultiplier={1.1} style={styles.hint}>
+        {hint ?? " "}
       </AppText>
     </View>
   );

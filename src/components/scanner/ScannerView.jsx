@@ -72,7 +72,7 @@ export function ScannerView({ hint, barcodeTypes, isPaused, panel, onCodeRead, o
           onUnavailable={() => setIsCameraMissing(true)}
         />
       )}
-      <ScanFrame hint={hint} isPaused={isPaused} />
+      <ScanFrame hint={panel ? null : hint} isPaused={isPaused} />
     </MediaScreen>
   );
 }

@@ -1,7 +1,7 @@
 import { v4 as createUuid } from "uuid";
 import { usePlatform } from "@/contexts/PlatformContext";
 import { useSettings } from "@/hooks/queries/settingsQueries";
-import { addDraft } from "@/hooks/store/useDraftStore";
+import { setDraft } from "@/hooks/store/useDraftStore";
 import { toFormValues } from "@/utils/itemFormValues";
 
 /** Each function stores a draft and returns the ItemForm route's params. */
@@ -17,7 +17,7 @@ export function useDraftFactory() {
       initialValues: toFormValues(initialItem, decimalSeparator),
       values: toFormValues(item, decimalSeparator),
     };
-    addDraft(draft);
+    setDraft(draft);
     return { draftId: draft.id };
   }
 

@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useRef } from "react";
 import { useDebouncedCallback } from "use-debounce";
 import { useServices } from "@/contexts/ServicesContext";
-import { removeDraft } from "@/hooks/store/useDraftStore";
+import { removeDraft, setDraft } from "@/hooks/store/useDraftStore";
 
 const PERSIST_DEBOUNCE_MS = 400;
 
@@ -20,7 +20,9 @@ export function useDraftPersistence(draft, { getValues, subscribe }) {
 
       /** A draft that cannot be stored, as on a full disk, must not interrupt the typing. */
       async persistDraft() {
-        if (!isClosedRef.current) await draftService.saveDraft(getDraft()).catch(() => {});
+        if (isClosedRef.current) return;
+        setDraft(getDraft());
+        await draftService.saveDraft(getDraft()).catch(() => {});
       },
 
       /** The next launch removes whatever a failed clean-up leaves. */

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useRef } from "react";
 import { useServices } from "@/contexts/ServicesContext";
 import { useSaveItemMutation } from "@/hooks/queries/itemQueries";
-import { useRequestNotificationsMutation } from "@/hooks/queries/reminderQueries";
+import { useNotificationRequest } from "@/hooks/queries/reminderQueries";
 import { confirmAction, showDialog, showErrorDialog } from "@/hooks/store/useFeedbackStore";
 import { BARCODE_CHECK_MESSAGE, isValidBarcode } from "@/utils/barcode";
 
@@ -11,7 +11,7 @@ export function useItemSubmit({ initialValues }, closeDraft) {
   const navigation = useNavigation();
   const { itemService } = useServices();
   const { mutateAsync: saveItem } = useSaveItemMutation();
-  const { mutate: requestNotifications } = useRequestNotificationsMutation();
+  const requestNotificationsFor = useNotificationRequest();
   const isSubmittingRef = useRef(false);
 
   async function confirmBarcode({ barcode }) {
@@ -51,7 +51,7 @@ export function useItemSubmit({ initialValues }, closeDraft) {
       await saveItem(entry);
       await closeDraft();
       onSaved(entry);
-      if (entry.warrantyExpiry) requestNotifications();
+      requestNotificationsFor([entry]);
     } catch (error) {
       showErrorDialog(error);
     } finally {

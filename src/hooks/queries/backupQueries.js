@@ -4,8 +4,9 @@ import { useToday } from "@/contexts/TodayContext";
 import { showDialog } from "@/hooks/store/useFeedbackStore";
 import { resetItemList } from "@/hooks/store/useItemListStore";
 import { useJobRunner } from "@/hooks/useJobRunner";
-import { formatCount } from "@/utils/text";
+import { formatCount, formatRecordCounts } from "@/utils/text";
 import { queryKeys } from "./queryKeys";
+import { useNotificationRequest } from "./reminderQueries";
 import { useSettings, useUpdateSettingsMutation } from "./settingsQueries";
 
 export function useBackupStatusQuery() {
@@ -20,7 +21,7 @@ export function useBackupStatusQuery() {
 
 /** The system reports a saved and a cancelled share alike, so only the owner knows the outcome. */
 function askWhetherSaved({ fileName, itemCount, attachmentCount, missingAttachmentCount }) {
-  const contents = `${formatCount(itemCount, "item")} and ${formatCount(attachmentCount, "attachment")}`;
+  const contents = formatRecordCounts(itemCount, attachmentCount);
   const omission = `Left out: ${formatCount(missingAttachmentCount, "attachment")} whose file is missing.`;
   return showDialog({
     title: "Did you save the backup?",
@@ -75,13 +76,15 @@ export function useStageBackupMutation() {
 export function useApplyBackupMutation() {
   const { restoreService } = useServices();
   const queryClient = useQueryClient();
+  const requestNotificationsFor = useNotificationRequest();
   const runJob = useJobRunner();
   return useMutation({
     mutationFn: ({ backup, mode }) =>
       runJob("Restoring", (job) => restoreService.applyBackup(backup, mode, job)),
-    onSuccess() {
+    onSuccess(counts, { backup }) {
       resetItemList();
       queryClient.invalidateQueries();
+      if (counts) requestNotificationsFor(backup.items);
     },
     meta: { showsOwnError: true },
   });

@@ -20,3 +20,9 @@ export function useRequestNotificationsMutation() {
     meta: { showsOwnError: true },
   });
 }
+
+/** Returns a function that asks for permission when any of the just-saved items has an expiry. */
+export function useNotificationRequest() {
+  const { mutate: requestNotifications } = useRequestNotificationsMutation();
+  return (items) => items.some((item) => item.warrantyExpiry) && requestNotifications();
+}

@@ -2,6 +2,7 @@ import { keepPreviousData, useMutation, useQuery } from "@tanstack/react-query";
 import { useServices } from "@/contexts/ServicesContext";
 import { useJobRunner } from "@/hooks/useJobRunner";
 import { queryKeys } from "./queryKeys";
+import { useNotificationRequest } from "./reminderQueries";
 import { useRecordMutation } from "./useRecordMutation";
 
 /** Takes the selected ids, or nothing to export every item. */
@@ -44,7 +45,10 @@ export function useImportPlanQuery({ uri, sheet, choices }) {
 export function useApplyImportMutation() {
   const { importService } = useServices();
   const runJob = useJobRunner();
-  return useRecordMutation((plan) =>
-    runJob("Importing", (job) => importService.applyImport(plan, job)),
-  );
+  const requestNotificationsFor = useNotificationRequest();
+  return useRecordMutation(async (plan) => {
+    const counts = await runJob("Importing", (job) => importService.applyImport(plan, job));
+    if (counts) requestNotificationsFor(plan.entries);
+    return counts;
+  });
 }

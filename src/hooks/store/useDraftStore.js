@@ -7,7 +7,7 @@ import { create } from "zustand";
  */
 export const useDraftStore = create(() => ({ drafts: {}, scanResult: null }));
 
-export function addDraft(draft) {
+export function setDraft(draft) {
   useDraftStore.setState((state) => ({ drafts: { ...state.drafts, [draft.id]: draft } }));
 }
 

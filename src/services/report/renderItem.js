@@ -23,7 +23,7 @@ function describePrice({ priceMinor, currency, quantity }, { formatPrice }) {
     : `${unitPrice} each, ${formatPrice(priceMinor * quantity, currency)} in total`;
 }
 
-function renderFacts({ item, pdfNames }, context) {
+function renderFacts({ item, pdfNames, missingImageCount }, context) {
   const { options, formatDate } = context;
   const facts = [
     ["Brand", item.brand],
@@ -38,6 +38,7 @@ function renderFacts({ item, pdfNames }, context) {
     ["Price", options.includesPrice && describePrice(item, context)],
     ["Warranty", describeWarranty(item, context)],
     ["PDFs on file", pdfNames.join(", ")],
+    ["Missing images", missingImageCount],
   ];
   return facts
     .filter(([, value]) => value)

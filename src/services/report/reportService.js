@@ -31,23 +31,29 @@ export function createReportService(dependencies) {
   const loadItems = (itemIds) =>
     database.read((connection) => loadItemsWithAttachments(connection, itemIds));
 
-  /** iOS cannot load local files into printed HTML, so images are inlined. Null when missing. */
+  /** iOS cannot load local files into printed HTML, so images are inlined. */
   async function encodeImage({ filePath }, jpegOptions) {
     const sourceUri = fileSystem.getDocumentUri(filePath);
-    if (!(await fileSystem.getFileSize(sourceUri))) return null;
-    const { uri } = await imageProcessor.createJpeg(sourceUri, jpegOptions);
-    return fileSystem.readBase64(uri).finally(() => storageService.discardFile(uri));
+    // A missing or damaged image must not block a claim, so the report notes it. A full disk does.
+    const jpeg = await imageProcessor
+      .createJpeg(sourceUri, jpegOptions)
+      .catch(() => storageService.assertFreeSpace(0));
+    return (
+      jpeg && fileSystem.readBase64(jpeg.uri).finally(() => storageService.discardFile(jpeg.uri))
+    );
   }
 
   async function loadItemContent({ item, attachments }, options) {
     const { photo, documents, pdfNames } = selectAttachments(attachments, options);
+    const photoBase64 = photo && (await encodeImage(photo, PHOTO_JPEG));
     const encodedDocuments = [];
     for (const document of documents) {
       const base64 = await encodeImage(document, DOCUMENT_JPEG);
       if (base64) encodedDocuments.push({ kind: document.kind, base64 });
     }
-    const photoBase64 = photo && (await encodeImage(photo, PHOTO_JPEG));
-    return { item, photoBase64, documents: encodedDocuments, pdfNames };
+    const missingImageCount =
+      documents.length - encodedDocuments.length + (photo && !photoBase64 ? 1 : 0);
+    return { item, photoBase64, documents: encodedDocuments, pdfNames, missingImageCount };
   }
 
   async function loadPlan(itemIds, options, passCheckpoint) {
