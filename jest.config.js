@@ -30,6 +30,7 @@ function createPhoneProject(platformName, testMatch) {
 }
 
 module.exports = {
+  maxWorkers: "100%",
   testTimeout: 60_000,
   projects: [
     {

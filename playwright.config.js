@@ -1,3 +1,4 @@
+const os = require("node:os");
 const { defineConfig } = require("@playwright/test");
 const which = require("which");
 
@@ -14,6 +15,7 @@ function findChromium() {
 
 module.exports = defineConfig({
   fullyParallel: true,
+  workers: Math.min(4, os.availableParallelism()),
   timeout: 90_000,
   expect: { timeout: 20_000 },
   reporter: "list",

@@ -4,12 +4,13 @@ import { createHash } from "node:crypto";
 import fs from "node:fs";
 import path from "node:path";
 import { parseArgs } from "node:util";
-import { EMPTY_FILTERS, ITEM_SORT_LABELS, OWNERSHIP_STATUS_LABELS } from "@/constants/item";
+import { ITEM_SORT_LABELS, OWNERSHIP_STATUS_LABELS } from "@/constants/item";
 import { InvalidSpreadsheetError, RefusedFileError } from "@/errors/fileErrors";
 import { getErrorMessage } from "@/errors/getErrorMessage";
 import { guessChoices } from "@/services/csv/columns";
 import { formatProblem } from "@/services/csv/planImport";
 import { toCalendarDate } from "@/utils/calendarDate";
+import { buildListQuery } from "./node/buildListQuery";
 import { startNodeServices } from "./node/startNodeServices";
 
 const USAGE = `Usage: npm run --silent inspect-files -- FILE... [--search TEXT] [--sort ${Object.keys(ITEM_SORT_LABELS).join("|")}] [--backup-output PATH]`;
@@ -72,12 +73,9 @@ async function inspectFiles(services, { filePaths, search, sort, "backup-output"
   if (backupPath)
     fs.copyFileSync((await services.backupService.createBackup()).uri, resolvePath(backupPath));
 
-  const itemIds = await services.itemListService.listMatchingItemIds({
-    searchText: search,
-    sort,
-    filters: { ...EMPTY_FILTERS, ownershipStatuses: Object.keys(OWNERSHIP_STATUS_LABELS) },
-    today: toCalendarDate(new Date()),
-  });
+  const filters = { ownershipStatuses: Object.keys(OWNERSHIP_STATUS_LABELS) };
+  const query = buildListQuery(toCalendarDate(new Date()), { searchText: search, sort, filters });
+  const itemIds = await services.itemListService.listMatchingItemIds(query);
   const items = [];
   for (const itemId of itemIds) items.push(await describeItem(services, itemId));
   console.log(JSON.stringify({ items }, null, 2));

@@ -1,9 +1,9 @@
 const { AxeBuilder } = require("@axe-core/playwright");
 const { expect, test } = require("./support/fixtures");
-const { openScene } = require("./support/scenes");
+const { openScreenState } = require("./support/screenStates");
 
-// One scene for each screen, and for each kind of sheet and dialog.
-const SCENE_NAMES = [
+// One state for each screen, and for each kind of sheet and dialog.
+const STATE_NAMES = [
   "list",
   "list-empty",
   "list-filters",
@@ -23,9 +23,9 @@ const SCENE_NAMES = [
   "report",
 ];
 
-for (const sceneName of SCENE_NAMES) {
-  test(`${sceneName} has no WCAG AA violation, light or dark`, async ({ app, page }) => {
-    await openScene(app, sceneName);
+for (const stateName of STATE_NAMES) {
+  test(`${stateName} has no WCAG AA violation, light or dark`, async ({ app, page }) => {
+    await openScreenState(app, stateName);
 
     for (const colorScheme of ["light", "dark"]) {
       await page.emulateMedia({ colorScheme });

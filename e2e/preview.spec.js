@@ -29,7 +29,7 @@ test("the large scenario scrolls and searches with only a few rows rendered", as
   await app.waitForText("Purchase value");
 
   const scrollToEnd = () =>
-    list.evaluate((element) => (element.scrollTo(0, 1e9), element.scrollTop));
+    list.evaluate((element) => Object.assign(element, { scrollTop: 1e9 }).scrollTop);
   await expect.poll(scrollToEnd, { intervals: [100] }).toBeGreaterThan(15_000);
   expect(await list.getByRole("button").count()).toBeLessThan(60);
 

@@ -44,13 +44,13 @@ function StartedApp({ services, queryClient }) {
 function Startup({ platform, onRetry }) {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const startup = useStartup(platform);
-  const isSettled = startup !== null && (areFontsLoaded || fontError !== null);
+  const isReady = startup !== null && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {
-    if (isSettled) platform.appearance.hideSplashScreen();
-  }, [platform, isSettled]);
+    if (isReady) platform.appearance.hideSplashScreen();
+  }, [platform, isReady]);
 
-  if (!isSettled) return null;
+  if (!isReady) return null;
   if (startup.error) return <StartupErrorScreen error={startup.error} onRetry={onRetry} />;
   return (
     <ErrorBoundary FallbackComponent={CrashScreen}>

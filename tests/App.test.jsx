@@ -9,10 +9,10 @@ test("a database that cannot be opened shows a retry, and no file is deleted", a
     .fn(openConnection)
     .mockRejectedValueOnce(new Error("file is not a database"));
 
-  await app.launch();
+  await app.launchApp();
   await screen.findByText("Can't open your records");
   expect(await app.listAttachmentFiles()).toHaveLength(1);
-  await app.tap("Try again");
+  await app.tapControls("Try again");
 
   expect(await screen.findByText("Kettle")).toBeOnTheScreen();
 });
@@ -25,10 +25,10 @@ test("a screen that throws is replaced by a retry", async () => {
     throw new Error("Injected render failure");
   });
 
-  await app.launch();
+  await app.launchApp();
   await screen.findByText(/This screen stopped working/);
   getImageSource.mockRestore();
-  await app.tap("Try again");
+  await app.tapControls("Try again");
 
   expect(await screen.findByText("Kettle")).toBeOnTheScreen();
   logError.mockRestore();

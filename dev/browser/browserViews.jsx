@@ -17,7 +17,7 @@ const SAMPLE_CODES = {
 };
 
 const STYLES = {
-  scene: {
+  viewfinder: {
     position: "absolute",
     inset: 0,
     display: "grid",
@@ -58,7 +58,7 @@ export function createBrowserCamera() {
       barcodeTypes.includes(codes[0].type),
     );
     return (
-      <div style={{ ...STYLES.scene, background: isTorchOn ? "#dcbd8e" : "#a98a5e" }}>
+      <div style={{ ...STYLES.viewfinder, background: isTorchOn ? "#dcbd8e" : "#a98a5e" }}>
         <div style={STYLES.barcode} />
         <div style={STYLES.buttons}>
           {readableEntries.map(([label, codes]) => (

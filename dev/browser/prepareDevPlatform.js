@@ -65,8 +65,8 @@ export async function prepareDevPlatform() {
 
   const platform = await createBrowserPlatform({ isPersistent: scenarioName === null });
   const services = await startServices(platform);
-  if (services.database.isNew) await scenario.seed?.({ ...platform, ...services });
-  await scenario.configure?.(platform);
+  if (services.database.isNew) await scenario.seedDatabase?.({ ...platform, ...services });
+  await scenario.configurePlatform?.(platform);
   performance.mark("app-start");
   return platform;
 }

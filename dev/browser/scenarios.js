@@ -21,29 +21,30 @@ async function overrideConnection({ openConnection }, createOverrides) {
 }
 
 function interceptItemReads(platform, readItems) {
-  return overrideConnection(platform, ({ getAll }) => ({
-    getAll: (sql, parameters) =>
-      sql.includes("coverFilePath") ? readItems() : getAll(sql, parameters),
+  return overrideConnection(platform, ({ getAllRows }) => ({
+    getAllRows: (sql, parameters) =>
+      sql.includes("coverFilePath") ? readItems() : getAllRows(sql, parameters),
   }));
 }
 
 const rejectWith = (message) => () => Promise.reject(new Error(message));
 
-/** `seed(services)` fills the new database, and `configure(platform)` then adjusts the fakes. */
+/** `seedDatabase(services)` fills the new database, and `configurePlatform(platform)` then adjusts the fakes. */
 export const SCENARIOS = {
   empty: {},
-  sample: { seed: seedSamples },
+  sample: { seedDatabase: seedSamples },
   large: {
-    async seed(services) {
+    async seedDatabase(services) {
       await seedGeneratedItems(services, LARGE_ITEM_COUNT);
       await services.settingsService.updateSettings({ lastBackupAt: new Date().toISOString() });
     },
   },
   "long-text": {
-    seed: (services) => seedSamples(services, [LONG_TEXT_ITEM, ...SAMPLE_ITEMS.slice(0, 3)]),
+    seedDatabase: (services) =>
+      seedSamples(services, [LONG_TEXT_ITEM, ...SAMPLE_ITEMS.slice(0, 3)]),
   },
   "backup-overdue": {
-    async seed(services) {
+    async seedDatabase(services) {
       const { getNow } = services.clock;
       services.clock.getNow = () => new Date(getNow() - OVERDUE_AGE_MS);
       await seedSamples(services);
@@ -51,46 +52,50 @@ export const SCENARIOS = {
     },
   },
   "storage-full": {
-    seed: seedSamples,
-    configure(platform) {
+    seedDatabase: seedSamples,
+    configurePlatform(platform) {
       platform.fileSystem.setAvailableBytes(0);
       return overrideConnection(platform, () => ({
-        runMany: rejectWith("database or disk is full"),
+        runStatementBatch: rejectWith("database or disk is full"),
       }));
     },
   },
-  "missing-images": { seed: seedSamples, configure: ({ fileSystem }) => fileSystem.files.clear() },
+  "missing-images": {
+    seedDatabase: seedSamples,
+    configurePlatform: ({ fileSystem }) => fileSystem.files.clear(),
+  },
   offline: {
-    seed: seedSamples,
-    configure: (platform) => Object.assign(platform.network, { isConnected: async () => false }),
+    seedDatabase: seedSamples,
+    configurePlatform: (platform) =>
+      Object.assign(platform.network, { isConnected: async () => false }),
   },
   "permissions-unasked": {
-    seed: seedSamples,
-    configure({ camera, notifications }) {
+    seedDatabase: seedSamples,
+    configurePlatform({ camera, notifications }) {
       camera.setPermission("undetermined");
       notifications.setPermission("undetermined");
     },
   },
   "permissions-denied": {
-    seed: seedSamples,
-    configure({ camera, notifications, imagePicker }) {
+    seedDatabase: seedSamples,
+    configurePlatform({ camera, notifications, imagePicker }) {
       camera.setPermission("denied");
       notifications.setPermission("denied");
       const refusePick = async () => ({ status: "denied", uris: [] });
       Object.assign(imagePicker, { takePhoto: refusePick, pickFromLibrary: refusePick });
     },
   },
-  "no-camera": { configure: ({ camera }) => camera.setIsAvailable(false) },
+  "no-camera": { configurePlatform: ({ camera }) => camera.setIsAvailable(false) },
   loading: {
-    seed: seedSamples,
-    configure: (platform) => interceptItemReads(platform, () => new Promise(() => {})),
+    seedDatabase: seedSamples,
+    configurePlatform: (platform) => interceptItemReads(platform, () => new Promise(() => {})),
   },
   "read-error": {
-    seed: seedSamples,
-    configure: (platform) => interceptItemReads(platform, rejectWith("disk I/O error")),
+    seedDatabase: seedSamples,
+    configurePlatform: (platform) => interceptItemReads(platform, rejectWith("disk I/O error")),
   },
   "database-error": {
-    configure: (platform) =>
+    configurePlatform: (platform) =>
       Object.assign(platform, { openConnection: rejectWith("file is not a database") }),
   },
 };

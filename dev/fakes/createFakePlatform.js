@@ -61,7 +61,7 @@ export function createFakePlatform(overrides) {
     clipboard: { copyText: ignoreCall },
     haptics: { notifySuccess: ignoreCall, notifySelection: ignoreCall },
     linking: { openSettings: ignoreCall, openUrl: ignoreCall },
-    keepAwake: { activate: ignoreCall, deactivate: ignoreCall },
+    keepAwake: { acquireWakeLock: ignoreCall, releaseWakeLock: ignoreCall },
     appearance: {
       holdSplashScreen: ignoreCall,
       hideSplashScreen: ignoreCall,

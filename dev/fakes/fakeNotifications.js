@@ -18,7 +18,7 @@ export function createFakeNotifications(clock) {
       }
       return [...scheduled.keys()];
     },
-    async schedule(notification) {
+    async scheduleNotification(notification) {
       if (scheduled.size >= MAX_PENDING_COUNT) {
         throw new Error(`Pending notification count exceeds ${MAX_PENDING_COUNT}`);
       }
@@ -30,7 +30,7 @@ export function createFakeNotifications(clock) {
       scheduled.set(notificationId, notification);
       return notificationId;
     },
-    cancel: async (notificationId) => void scheduled.delete(notificationId),
+    cancelNotification: async (notificationId) => void scheduled.delete(notificationId),
     subscribeToTaps(listener) {
       tapListener = listener;
       if (launchItemId) listener(launchItemId);

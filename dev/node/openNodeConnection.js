@@ -8,9 +8,9 @@ export async function openNodeConnection(filePath = ":memory:") {
 
   return {
     executeScript: async (sql) => database.exec(sql),
-    run: async (sql, parameters) => void database.run(sql, parameters),
-    getAll: async (sql, parameters) => database.all(sql, parameters),
-    async runMany(sql, parameterRows) {
+    runStatement: async (sql, parameters) => void database.run(sql, parameters),
+    getAllRows: async (sql, parameters) => database.all(sql, parameters),
+    async runStatementBatch(sql, parameterRows) {
       const statement = database.prepare(sql);
       try {
         for (const parameters of parameterRows) statement.run(parameters);

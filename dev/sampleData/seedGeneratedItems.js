@@ -9,6 +9,6 @@ export async function seedGeneratedItems({ database, categoryService, clock }, i
     categoryIds.push((await categoryService.saveCategory(category)).id);
   }
   const items = generateItems({ itemCount, categoryIds, now: clock.getNow(), seed });
-  await database.write((connection) => itemRepository.upsertItems(connection, items));
+  await database.runTransaction((connection) => itemRepository.upsertItems(connection, items));
   return items;
 }

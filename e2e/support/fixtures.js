@@ -47,18 +47,18 @@ function createAppDriver(page) {
 /** `app` fails its test on any console error, uncaught exception or request to another host. */
 const test = baseTest.extend({
   app: async ({ page, baseURL }, runTest) => {
-    const faults = [];
-    page.on("console", (message) => message.type() === "error" && faults.push(message.text()));
-    page.on("pageerror", (error) => faults.push(error.stack));
+    const errors = [];
+    page.on("console", (message) => message.type() === "error" && errors.push(message.text()));
+    page.on("pageerror", (error) => errors.push(error.stack));
     await page.route(
       (url) => url.protocol.startsWith("http") && url.origin !== baseURL,
       (route) => {
-        faults.push(`Outside request: ${route.request().url()}`);
+        errors.push(`Outside request: ${route.request().url()}`);
         return route.abort();
       },
     );
     await runTest(createAppDriver(page));
-    expect(faults).toEqual([]);
+    expect(errors).toEqual([]);
   },
 });
 

@@ -4,10 +4,19 @@ import { configureFonts, MD3DarkTheme, MD3LightTheme } from "react-native-paper"
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const RADII = { badge: 7, chip: 10, input: 12, button: 14, card: 16, sheet: 24 };
 export const MIN_TOUCH_SIZE = 44;
-export const MAX_CONTENT_WIDTH = 640;
+const MAX_CONTENT_WIDTH = 640;
 
 /** Centers content in a column that stops growing on a tablet. */
 export const CONTENT_COLUMN = { width: "100%", maxWidth: MAX_CONTENT_WIDTH, alignSelf: "center" };
+
+export const ROW_LAYOUT = {
+  flexDirection: "row",
+  alignItems: "center",
+  gap: SPACING.md,
+  minHeight: 54,
+  paddingHorizontal: SPACING.lg,
+  paddingVertical: SPACING.md,
+};
 
 export const SHADOWS = {
   card: "0 1px 3px rgba(17, 24, 28, 0.06)",

@@ -6,7 +6,7 @@ import { MIGRATIONS } from "./migrations";
 const ENLARGE_CACHE_SQL = "PRAGMA cache_size = -32768";
 const RESET_CACHE_SQL = "PRAGMA cache_size = -2000";
 
-async function runTransaction(connection, task) {
+async function runInTransaction(connection, task) {
   await connection.executeScript(`${ENLARGE_CACHE_SQL}; BEGIN IMMEDIATE`);
   try {
     const result = await task(connection);
@@ -21,14 +21,14 @@ async function runTransaction(connection, task) {
 
 /** Returns the schema version that the database had before the migrations. */
 async function applyMigrations(connection) {
-  const [{ user_version: storedVersion }] = await connection.getAll("PRAGMA user_version");
+  const [{ user_version: storedVersion }] = await connection.getAllRows("PRAGMA user_version");
   if (storedVersion > MIGRATIONS.length) {
     throw new UnsupportedSchemaVersionError(
       `Unsupported user_version: expected at most ${MIGRATIONS.length}, received ${storedVersion}`,
     );
   }
   for (let version = storedVersion; version < MIGRATIONS.length; version += 1) {
-    await runTransaction(connection, () =>
+    await runInTransaction(connection, () =>
       connection.executeScript(`${MIGRATIONS[version]}; PRAGMA user_version = ${version + 1}`),
     );
   }
@@ -36,8 +36,8 @@ async function applyMigrations(connection) {
 }
 
 /**
- * Opens and migrates the database. `read` and `write` pass the connection to their task and run
- * one at a time; `write` is one transaction. A task that awaits `read` or `write` deadlocks.
+ * Opens and migrates the database. `runRead` and `runTransaction` pass the connection to their
+ * task and run one at a time, so a task that awaits either of them deadlocks.
  */
 export async function openDatabase(openConnection) {
   const connection = await openConnection();
@@ -47,8 +47,8 @@ export async function openDatabase(openConnection) {
     const storedVersion = await applyMigrations(connection);
     return {
       isNew: storedVersion === 0,
-      read: (task) => enqueueTask(() => task(connection)),
-      write: (task) => enqueueTask(() => runTransaction(connection, task)),
+      runRead: (task) => enqueueTask(() => task(connection)),
+      runTransaction: (task) => enqueueTask(() => runInTransaction(connection, task)),
       close: () => enqueueTask(() => connection.close()),
     };
   } catch (error) {

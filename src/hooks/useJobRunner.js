@@ -6,18 +6,19 @@ let runningJob = null;
 
 async function runWithDialog({ title, task, keepAwake }) {
   const controller = new AbortController();
-  const cancel = () => controller.abort();
-  const onProgress = (progress) => useFeedbackStore.setState({ job: { title, progress, cancel } });
+  const cancelJob = () => controller.abort();
+  const onProgress = (progress) =>
+    useFeedbackStore.setState({ job: { title, progress, cancelJob } });
   onProgress({ label: "Starting…", fraction: 0 });
   try {
-    await keepAwake.activate();
+    await keepAwake.acquireWakeLock();
     return await task({ signal: controller.signal, onProgress });
   } catch (error) {
     if (error instanceof JobCancelledError) return null;
     throw error;
   } finally {
     useFeedbackStore.setState({ job: null });
-    keepAwake.deactivate();
+    keepAwake.releaseWakeLock();
   }
 }
 

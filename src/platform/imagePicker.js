@@ -10,9 +10,9 @@ function getAssetUris(result) {
   return result?.assets?.map((asset) => asset.uri) ?? [];
 }
 
-async function launchPicker(launch, options) {
+async function launchPicker(launchNativePicker, options) {
   try {
-    const result = await launch({ mediaTypes: ["images"], quality: 1, ...options });
+    const result = await launchNativePicker({ mediaTypes: ["images"], quality: 1, ...options });
     return { status: result.canceled ? "cancelled" : "picked", uris: getAssetUris(result) };
   } catch (error) {
     if (!ERROR_STATUSES[error.code]) throw error;

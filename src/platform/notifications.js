@@ -32,14 +32,15 @@ export function createNotifications() {
       const requests = await Notifications.getAllScheduledNotificationsAsync();
       return requests.map((request) => request.identifier);
     },
-    async schedule({ itemId, title, body, fireAt }) {
+    async scheduleNotification({ itemId, title, body, fireAt }) {
       await createChannel();
       return Notifications.scheduleNotificationAsync({
         content: { title, body, data: { itemId } },
         trigger: { type: "date", date: fireAt, channelId: CHANNEL_ID },
       });
     },
-    cancel: (notificationId) => Notifications.cancelScheduledNotificationAsync(notificationId),
+    cancelNotification: (notificationId) =>
+      Notifications.cancelScheduledNotificationAsync(notificationId),
 
     /** Also reports the tap that launched the app. */
     subscribeToTaps(listener) {

@@ -30,8 +30,8 @@ export const linking = {
 };
 
 export const keepAwake = {
-  activate: () => activateKeepAwakeAsync(KEEP_AWAKE_TAG),
-  deactivate: () => deactivateKeepAwake(KEEP_AWAKE_TAG),
+  acquireWakeLock: () => activateKeepAwakeAsync(KEEP_AWAKE_TAG),
+  releaseWakeLock: () => deactivateKeepAwake(KEEP_AWAKE_TAG),
 };
 
 export const network = {

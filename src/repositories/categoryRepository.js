@@ -7,7 +7,7 @@ const SELECT_SQL = `SELECT ${buildSelectList("categories", STORED_FIELDS)} FROM 
 const UPSERT_SQL = buildUpsertSql("categories", [...STORED_FIELDS, "nameKey", "searchText"]);
 
 export function upsertCategories(connection, categories) {
-  return connection.runMany(
+  return connection.runStatementBatch(
     UPSERT_SQL,
     categories.map((category) => [
       ...STORED_FIELDS.map((field) => category[field]),
@@ -18,31 +18,32 @@ export function upsertCategories(connection, categories) {
 }
 
 export function listCategories(connection) {
-  return connection.getAll(`${SELECT_SQL} ORDER BY search_text`);
+  return connection.getAllRows(`${SELECT_SQL} ORDER BY search_text`);
 }
 
 export async function getCategoryById(connection, categoryId) {
-  const [category] = await connection.getAll(`${SELECT_SQL} WHERE id = ?`, [categoryId]);
+  const [category] = await connection.getAllRows(`${SELECT_SQL} WHERE id = ?`, [categoryId]);
   return category ?? null;
 }
 
 export async function findCategoryByName(connection, name) {
-  const [category] = await connection.getAll(`${SELECT_SQL} WHERE name_key = ?`, [
+  const [category] = await connection.getAllRows(`${SELECT_SQL} WHERE name_key = ?`, [
     getCaseKey(name),
   ]);
   return category ?? null;
 }
 
 export async function findCategoryIdsByTerm(connection, term) {
-  const rows = await connection.getAll("SELECT id FROM categories WHERE instr(search_text, ?)", [
-    term,
-  ]);
+  const rows = await connection.getAllRows(
+    "SELECT id FROM categories WHERE instr(search_text, ?)",
+    [term],
+  );
   return rows.map((row) => row.id);
 }
 
 /** Returns `{ categoryId, ownedCount, recordCount }` rows; a null id is Uncategorized. */
 export function countItemsByCategory(connection) {
-  return connection.getAll(
+  return connection.getAllRows(
     `SELECT category_id AS categoryId, sum(ownership_status = 'owned') AS ownedCount,
        count(*) AS recordCount
      FROM items GROUP BY category_id`,
@@ -50,9 +51,9 @@ export function countItemsByCategory(connection) {
 }
 
 export function deleteCategoryById(connection, categoryId) {
-  return connection.run("DELETE FROM categories WHERE id = ?", [categoryId]);
+  return connection.runStatement("DELETE FROM categories WHERE id = ?", [categoryId]);
 }
 
 export function deleteAllCategories(connection) {
-  return connection.run("DELETE FROM categories");
+  return connection.runStatement("DELETE FROM categories");
 }

@@ -36,12 +36,12 @@ export function listOwnedItems(connection, { sort, lastItem, limit }) {
 
 export async function summarizeOwnedItems(connection, today) {
   const expiring = buildWarrantyCondition("expiring", today);
-  const currencyRows = await connection.getAll(
+  const currencyRows = await connection.getAllRows(
     `SELECT currency, count(*) AS itemCount, count(price_minor) AS pricedCount,
        total(1.0 * price_minor * quantity) AS totalMinor
      FROM items WHERE ownership_status = 'owned' GROUP BY currency`,
   );
-  const [{ expiringCount }] = await connection.getAll(
+  const [{ expiringCount }] = await connection.getAllRows(
     `SELECT count(*) AS expiringCount FROM items
      WHERE ownership_status = 'owned' AND ${expiring.sql}`,
     expiring.parameters,
@@ -63,7 +63,7 @@ export async function findMatches(connection, { terms, filters, sort, today }) {
   const { column, direction } = SORT_ORDERS[sort];
   const match = buildMatchCondition({ terms, filters, today });
   const expiring = buildWarrantyCondition("expiring", today);
-  const [result] = await connection.getAll(
+  const [result] = await connection.getAllRows(
     `WITH matches AS MATERIALIZED (
        SELECT id, ${column} AS sort_key, currency,
          iif(? OR ownership_status = 'owned', 1.0 * price_minor * quantity, NULL) AS value_minor,

@@ -20,8 +20,13 @@ function selectItems(connection, clauses, parameters) {
   return selectItemObjects(connection, sql, parameters);
 }
 
+async function selectItemIds(connection, clauses, parameters) {
+  const rows = await connection.getAllRows(`SELECT id FROM items ${clauses}`, parameters);
+  return rows.map((row) => row.id);
+}
+
 export function upsertItems(connection, items) {
-  return connection.runMany(UPSERT_ITEM_SQL, items.map(toItemParameters));
+  return connection.runStatementBatch(UPSERT_ITEM_SQL, items.map(toItemParameters));
 }
 
 /** Returns the items in the order of `itemIds`, and skips ids that do not exist. */
@@ -39,30 +44,29 @@ export async function getItemById(connection, itemId) {
 }
 
 /** Returns the id of every item, owned or not, in insertion order. */
-export async function listItemIds(connection) {
-  const rows = await connection.getAll("SELECT id FROM items ORDER BY rowid");
-  return rows.map((row) => row.id);
+export function listItemIds(connection) {
+  return selectItemIds(connection, "ORDER BY rowid");
 }
 
-export async function listItemIdsByCategory(connection, categoryId) {
-  const rows = await connection.getAll("SELECT id FROM items WHERE category_id = ?", [categoryId]);
-  return rows.map((row) => row.id);
+export function listOwnedItemIds(connection) {
+  return selectItemIds(connection, "WHERE ownership_status = 'owned'");
+}
+
+export function listItemIdsByCategory(connection, categoryId) {
+  return selectItemIds(connection, "WHERE category_id = ?", [categoryId]);
 }
 
 export function listItemVersions(connection) {
-  return connection.getAll("SELECT id, updated_at AS updatedAt FROM items");
+  return connection.getAllRows("SELECT id, updated_at AS updatedAt FROM items");
 }
 
-export async function filterStoredIds(connection, itemIds) {
-  const rows = await connection.getAll(`SELECT id FROM items WHERE id ${IN_JSON_ARRAY}`, [
-    JSON.stringify(itemIds),
-  ]);
-  return rows.map((row) => row.id);
+export function filterStoredIds(connection, itemIds) {
+  return selectItemIds(connection, `WHERE id ${IN_JSON_ARRAY}`, [JSON.stringify(itemIds)]);
 }
 
 /** An item that was added after `timestamp` has been without a backup since its creation. */
 export async function summarizeChangesSince(connection, timestamp) {
-  const [summary] = await connection.getAll(
+  const [summary] = await connection.getAllRows(
     `SELECT count(*) AS changedCount,
        min(iif(created_at > ?, created_at, updated_at)) AS firstChangeAt
      FROM items WHERE updated_at > ?`,
@@ -72,16 +76,18 @@ export async function summarizeChangesSince(connection, timestamp) {
 }
 
 export function deleteAllItems(connection) {
-  return connection.run("DELETE FROM items");
+  return connection.runStatement("DELETE FROM items");
 }
 
 export async function hasAnyItem(connection) {
-  const rows = await connection.getAll("SELECT 1 FROM items LIMIT 1");
+  const rows = await connection.getAllRows("SELECT 1 FROM items LIMIT 1");
   return rows.length > 0;
 }
 
 export function deleteItemsByIds(connection, itemIds) {
-  return connection.run(`DELETE FROM items WHERE id ${IN_JSON_ARRAY}`, [JSON.stringify(itemIds)]);
+  return connection.runStatement(`DELETE FROM items WHERE id ${IN_JSON_ARRAY}`, [
+    JSON.stringify(itemIds),
+  ]);
 }
 
 export async function findSerialDuplicate(connection, { id, serial, brand }) {
@@ -105,7 +111,7 @@ export async function findLatestItemByBarcode(connection, barcode, excludedItemI
 /** Returns `{ value, itemCount }` for each distinct value of `field`, most frequent first. */
 export function countFieldValues(connection, field) {
   const column = SUGGESTION_COLUMNS[field];
-  return connection.getAll(
+  return connection.getAllRows(
     `SELECT ${column} AS value, count(*) AS itemCount FROM items
      WHERE ${column} IS NOT NULL GROUP BY 1 ORDER BY 2 DESC, 1`,
   );
@@ -113,7 +119,7 @@ export function countFieldValues(connection, field) {
 
 /** Returns owned items whose warranty ends on or after `firstExpiry`, soonest first. */
 export function listUpcomingExpiries(connection, firstExpiry, limit) {
-  return connection.getAll(
+  return connection.getAllRows(
     `SELECT id, name, warranty_expiry AS warrantyExpiry FROM items
      WHERE ownership_status = 'owned' AND warranty_sort_key BETWEEN ? AND '9999-12-31'
      ORDER BY warranty_sort_key, id LIMIT ?`,

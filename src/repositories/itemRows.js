@@ -5,7 +5,7 @@ import { itemSchema } from "@/validation/itemSchema";
 import { buildJsonArguments, buildUpsertSql } from "./sqlFragments";
 
 /** Values of `warranty_sort_key` that sort after every date. */
-export const LIFETIME_WARRANTY_KEY = "lifetime";
+const LIFETIME_WARRANTY_KEY = "lifetime";
 export const NO_WARRANTY_KEY = "none";
 
 const STORED_FIELDS = Object.keys(itemSchema.shape);
@@ -44,7 +44,7 @@ export function toItemParameters(item) {
  * separately, which for an item's many columns costs more than the query does.
  */
 export async function selectItemObjects(connection, sql, parameters) {
-  const rows = await connection.getAll(sql, parameters);
+  const rows = await connection.getAllRows(sql, parameters);
   return rows.map((row) => {
     const item = JSON.parse(row.item);
     item.hasLifetimeWarranty = item.hasLifetimeWarranty === 1;

@@ -113,7 +113,7 @@ export function createAttachmentFileService(dependencies) {
   }
 
   async function deleteUnreferencedFiles(filePaths) {
-    const unreferencedFilePaths = await database.read((connection) =>
+    const unreferencedFilePaths = await database.runRead((connection) =>
       attachmentRepository.filterUnreferencedFilePaths(connection, filePaths),
     );
     await deleteFiles(unreferencedFilePaths);

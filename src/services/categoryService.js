@@ -7,19 +7,19 @@ import { updateItemFields } from "./updateItemFields";
 
 export function createCategoryService({ database, clock }) {
   function listCategories() {
-    return database.read(categoryRepository.listCategories);
+    return database.runRead(categoryRepository.listCategories);
   }
 
   /** Returns a Map from category id (null for Uncategorized) to `{ ownedCount, recordCount }`. */
   async function countItemsByCategory() {
-    const rows = await database.read(categoryRepository.countItemsByCategory);
+    const rows = await database.runRead(categoryRepository.countItemsByCategory);
     return new Map(rows.map(({ categoryId, ...counts }) => [categoryId, counts]));
   }
 
   /** Updates the category with `id`, or creates one when `id` is omitted. */
   async function saveCategory({ id = createUuid(), ...fields }) {
     const entry = categoryEntrySchema.parse(fields);
-    return database.write(async (connection) => {
+    return database.runTransaction(async (connection) => {
       const conflictingCategory = await categoryRepository.findCategoryByName(
         connection,
         entry.name,
@@ -36,7 +36,7 @@ export function createCategoryService({ database, clock }) {
   }
 
   async function findOrCreateCategory(fields) {
-    const category = await database.read((connection) =>
+    const category = await database.runRead((connection) =>
       categoryRepository.findCategoryByName(connection, fields.name),
     );
     return category ?? saveCategory(fields);
@@ -44,7 +44,7 @@ export function createCategoryService({ database, clock }) {
 
   /** Moves the category's items to Uncategorized. */
   function deleteCategoryById(categoryId) {
-    return database.write(async (connection) => {
+    return database.runTransaction(async (connection) => {
       await updateItemFields(connection, {
         itemIds: await itemRepository.listItemIdsByCategory(connection, categoryId),
         changes: { categoryId: null },

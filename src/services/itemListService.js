@@ -50,24 +50,26 @@ export function createItemListService({ database }) {
    */
   function getItemPage(query, cursor = null) {
     const getPage = hasListCriteria(query) ? getMatchPage : getOwnedPage;
-    return database.read((connection) => getPage(connection, query, cursor));
+    return database.runRead((connection) => getPage(connection, query, cursor));
   }
 
   function getOwnedSummary(today) {
-    return database.read((connection) => itemListRepository.summarizeOwnedItems(connection, today));
+    return database.runRead((connection) =>
+      itemListRepository.summarizeOwnedItems(connection, today),
+    );
   }
 
   async function listMatchingItemIds(query) {
-    const matches = await database.read((connection) => findMatches(connection, query));
+    const matches = await database.runRead((connection) => findMatches(connection, query));
     return matches.itemIds;
   }
 
   function findItemsByCodes(codes) {
-    return database.read((connection) => itemListRepository.listItemsByCodes(connection, codes));
+    return database.runRead((connection) => itemListRepository.listItemsByCodes(connection, codes));
   }
 
   function hasAnyItem() {
-    return database.read(itemRepository.hasAnyItem);
+    return database.runRead(itemRepository.hasAnyItem);
   }
 
   return { getItemPage, getOwnedSummary, listMatchingItemIds, findItemsByCodes, hasAnyItem };

@@ -27,14 +27,14 @@ async function replaceAttachments(connection, itemId, attachments) {
 export function createItemService({ database, clock, attachmentFileService, reminderService }) {
   /** Commits `task`, then deletes the files of the attachments that it returns. */
   async function commitChange(task) {
-    const removedAttachments = (await database.write(task)) ?? [];
+    const removedAttachments = (await database.runTransaction(task)) ?? [];
     await attachmentFileService.deleteFiles(removedAttachments.map(({ filePath }) => filePath));
     await reminderService.reconcileReminders();
   }
 
   /** Returns the item with its `category` and `attachments`, or null. */
   function getItemById(itemId) {
-    return database.read(async (connection) => {
+    return database.runRead(async (connection) => {
       const item = await itemRepository.getItemById(connection, itemId);
       if (!item) return null;
       return {
@@ -87,12 +87,12 @@ export function createItemService({ database, clock, attachmentFileService, remi
 
   async function findSerialDuplicate(entry) {
     if (!entry.serial) return null;
-    return database.read((connection) => itemRepository.findSerialDuplicate(connection, entry));
+    return database.runRead((connection) => itemRepository.findSerialDuplicate(connection, entry));
   }
 
   /** Returns the values of `field` in use, most frequent first, one spelling for each. */
   async function listFieldValues(field) {
-    const rows = await database.read((connection) =>
+    const rows = await database.runRead((connection) =>
       itemRepository.countFieldValues(connection, field),
     );
     const valuesByKey = new Map();

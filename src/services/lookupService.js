@@ -8,7 +8,7 @@ import { truncateText } from "@/utils/text";
  */
 export function createLookupService({ database, network, lookupBarcode }) {
   async function findOwnedProduct(barcode, excludedItemId = null) {
-    const item = await database.read((connection) =>
+    const item = await database.runRead((connection) =>
       itemRepository.findLatestItemByBarcode(connection, barcode, excludedItemId),
     );
     if (!item) return null;

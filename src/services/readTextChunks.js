@@ -1,13 +1,13 @@
 const CHUNK_BYTES = 512 * 1024;
 
 /**
- * Calls `consume(readChunk)` with the file at `uri` open. `readChunk()` resolves to the next UTF-8
+ * Calls `consumeChunks(readChunk)` with the file at `uri` open. `readChunk()` resolves to the next UTF-8
  * text, without a byte-order mark, or to null at the end. `onBytesRead(byteCount)` is awaited
  * before each chunk, and bytes that are not UTF-8 throw `createEncodingError()`.
  */
 export async function readTextChunks(
   { fileSystem, uri, onBytesRead, createEncodingError },
-  consume,
+  consumeChunks,
 ) {
   const decoder = new TextDecoder("utf-8", { fatal: true });
   const reader = await fileSystem.openReader(uri);
@@ -26,5 +26,5 @@ export async function readTextChunks(
     }
   }
 
-  return consume(readChunk).finally(reader.close);
+  return consumeChunks(readChunk).finally(reader.close);
 }

@@ -20,7 +20,7 @@ export function createReminderService({ database, notifications, clock, locale, 
     if (reminderLeadDays === REMINDERS_OFF) return [];
     if ((await notifications.getPermission()) !== "granted") return [];
     const firstExpiry = getFirstRemindableExpiry(clock.getNow(), reminderLeadDays);
-    const items = await database.read((connection) =>
+    const items = await database.runRead((connection) =>
       itemRepository.listUpcomingExpiries(connection, firstExpiry, MAX_SCHEDULED_REMINDERS),
     );
     return items.map(({ id, name, warrantyExpiry }) => ({
@@ -31,7 +31,7 @@ export function createReminderService({ database, notifications, clock, locale, 
   }
 
   async function scheduleReminder(reminder) {
-    const notificationId = await notifications.schedule({
+    const notificationId = await notifications.scheduleNotification({
       itemId: reminder.itemId,
       title: NOTIFICATION_TITLE,
       body: reminder.body,
@@ -58,7 +58,7 @@ export function createReminderService({ database, notifications, clock, locale, 
   async function applyExpectedReminders() {
     const expectedReminders = await listExpectedReminders();
     const scheduledIds = await notifications.listScheduledIds();
-    const storedReminders = await database.read(reminderRepository.listReminders);
+    const storedReminders = await database.runRead(reminderRepository.listReminders);
     const retainedReminders = selectRetainedReminders({
       storedReminders,
       scheduledIds,
@@ -67,7 +67,7 @@ export function createReminderService({ database, notifications, clock, locale, 
 
     const retainedIds = new Set(retainedReminders.map(({ notificationId }) => notificationId));
     for (const notificationId of scheduledIds) {
-      if (!retainedIds.has(notificationId)) await notifications.cancel(notificationId);
+      if (!retainedIds.has(notificationId)) await notifications.cancelNotification(notificationId);
     }
 
     const retainedKeys = new Set(retainedReminders.map(getReminderKey));
@@ -79,7 +79,7 @@ export function createReminderService({ database, notifications, clock, locale, 
     }
 
     if (newReminders.length === 0 && retainedReminders.length === storedReminders.length) return;
-    await database.write((connection) =>
+    await database.runTransaction((connection) =>
       reminderRepository.replaceReminders(connection, [...retainedReminders, ...newReminders]),
     );
   }

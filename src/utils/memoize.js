@@ -1,9 +1,9 @@
-/** Caches the results of `compute`, whose arguments must be primitives. */
-export function memoizeByArguments(compute) {
+/** Caches the results of `computeValue`, whose arguments must be primitives. */
+export function memoizeByArguments(computeValue) {
   const cache = new Map();
   return (...args) => {
     const key = args.join("|");
-    if (!cache.has(key)) cache.set(key, compute(...args));
+    if (!cache.has(key)) cache.set(key, computeValue(...args));
     return cache.get(key);
   };
 }

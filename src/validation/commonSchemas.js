@@ -11,9 +11,14 @@ export const calendarDateSchema = z.iso
   .date("Enter a valid date")
   .refine((calendarDate) => calendarDate >= "1000", "Enter a year after 999");
 
-/** Normalized to UTC with milliseconds, so that timestamps compare as text. */
-export const timestampSchema = z.iso
-  .datetime({ offset: true, local: true })
+/**
+ * Normalized to UTC with milliseconds, so that timestamps compare as text. Other programs also
+ * write a space for the "T", and an offset without a colon.
+ */
+export const timestampSchema = z
+  .string()
+  .overwrite((text) => text.replace(" ", "T").replace(/([+-]\d\d)(\d\d)$/, "$1:$2"))
+  .pipe(z.iso.datetime({ offset: true, local: true }))
   .transform((timestamp) => new Date(timestamp).toISOString());
 
 /** Maps undefined, null and "" to `defaultValue`, and validates other input against `schema`. */

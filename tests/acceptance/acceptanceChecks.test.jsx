@@ -23,10 +23,10 @@ test("1. a fresh install shows the empty state with both ways to add", async () 
 test("2. an item with only a name is listed without a warranty badge", async () => {
   const app = await launchOnForm();
 
-  await app.fill({ Name: "Cordless drill" });
-  await app.tap("Save");
+  await app.fillFields({ Name: "Cordless drill" });
+  await app.tapControls("Save");
   await findControl("Edit");
-  await app.tap("Back");
+  await app.tapControls("Back");
 
   expect(await findControl("Cordless drill")).not.toHaveTextContent(/Active|Expire|Lifetime/);
 });
@@ -34,7 +34,7 @@ test("2. an item with only a name is listed without a warranty badge", async () 
 test("3. scanning a supported EAN-13 opens the prefilled form", async () => {
   const app = await launchApp();
 
-  await app.tap("Scan barcode");
+  await app.tapControls("Scan barcode");
   await app.scanCodes({ type: "ean13", data: FAKE_BARCODES.headphones });
 
   expect(await screen.findByDisplayValue("Wireless headphones")).toBeOnTheScreen();
@@ -45,8 +45,8 @@ test("3. scanning a supported EAN-13 opens the prefilled form", async () => {
 test("4. a lookup in airplane mode says so and keeps the barcode", async () => {
   const app = await launchOnForm({ network: { isConnected: async () => false } });
 
-  await app.fill({ Barcode: "4006381333931" });
-  await app.tap("Look up");
+  await app.fillFields({ Barcode: "4006381333931" });
+  await app.tapControls("Look up");
 
   expect(await screen.findByText("Lookup unavailable offline")).toBeOnTheScreen();
   expect(await findField("Barcode")).toHaveDisplayValue("4006381333931");
@@ -55,11 +55,11 @@ test("4. a lookup in airplane mode says so and keeps the barcode", async () => {
 test("5. the same serial and brand warns, and Open it shows the existing item", async () => {
   const app = await launchWithItems({ name: "First drill", serial: "SN-4471", brand: "Acme" });
 
-  await app.tap("Add");
-  await app.fill({ Name: "Second drill", Brand: "Acme", "Serial number": "SN-4471" });
-  await app.tap("Save");
+  await app.tapControls("Add");
+  await app.fillFields({ Name: "Second drill", Brand: "Acme", "Serial number": "SN-4471" });
+  await app.tapControls("Save");
   await screen.findByText("An item with this serial exists");
-  await app.tap("Open it");
+  await app.tapControls("Open it");
 
   expect(await screen.findByRole("heading", { name: "First drill" })).toBeOnTheScreen();
 });
@@ -67,7 +67,7 @@ test("5. the same serial and brand warns, and Open it shows the existing item", 
 test("6. a wrong check digit shows the message", async () => {
   const app = await launchOnForm();
 
-  await app.fill({ Barcode: "4006381333932" });
+  await app.fillFields({ Barcode: "4006381333932" });
 
   expect(await screen.findByText("Check the barcode digits")).toBeOnTheScreen();
 });
@@ -80,7 +80,7 @@ test("7. searching a word of the notes lists only that item", async () => {
   );
   await screen.findByText("Kettle");
 
-  await app.fill({ "Search items": "garage" });
+  await app.fillFields({ "Search items": "garage" });
 
   await waitUntilAbsent("Kettle");
   expect(screen.queryByText("Lamp")).toBeNull();
@@ -94,7 +94,7 @@ test("8. a warranty that ends in 10 days has its badge and passes the expiring f
   );
   await screen.findByText("Kettle");
 
-  await app.tap("Filters", "Expiring", "Apply");
+  await app.tapControls("Filters", "Expiring", "Apply");
 
   await waitUntilAbsent("Kettle");
   expect(await findControl("Camera")).toHaveTextContent(/Expires in 10 days/);
@@ -104,7 +104,7 @@ test("9. deleting an item removes it and its image files", async () => {
   const app = await launchOnDetail({ attachmentKinds: ["receipt", "receipt"] });
   expect(await app.listAttachmentFiles()).toHaveLength(2);
 
-  await app.tap("Delete", "Delete item");
+  await app.tapControls("Delete", "Delete item");
 
   expect(await screen.findByText("No items yet")).toBeOnTheScreen();
   expect(await app.listAttachmentFiles()).toEqual([]);
@@ -114,11 +114,11 @@ test("10. deleting a category moves its items to Uncategorized", async () => {
   const app = await createTestApp();
   const { id: categoryId } = await app.categoryService.saveCategory({ name: "Kitchen" });
   for (const name of ["Kettle", "Toaster", "Blender"]) await app.addItem({ name, categoryId });
-  await app.launch();
+  await app.launchApp();
 
-  await app.tap("Categories", "More for Kitchen", "Delete", "Move items and delete");
+  await app.tapControls("Categories", "More for Kitchen", "Delete", "Move items and delete");
   await findControl("Uncategorized, 3 items");
-  await app.tap("Items");
+  await app.tapControls("Items");
 
   await waitFor(() => expect(screen.getAllByText("Uncategorized")).toHaveLength(3));
 });
@@ -132,12 +132,12 @@ test("11. five items and their images return unchanged from a backup", async () 
   );
   const expectedSnapshot = await snapshotCollection(app);
 
-  await app.tap("Settings", "Create backup", "Done");
+  await app.tapControls("Settings", "Create backup", "Done");
   const [backupFile] = app.sharing.sharedFiles;
   app.documentPicker.setNextFile(backupFile.name, app.fileSystem.readFile(backupFile.uri));
-  await app.tap("Items", "List menu", "Select all", "Actions", "Delete", "Delete 5 items");
+  await app.tapControls("Items", "List menu", "Select all", "Actions", "Delete", "Delete 5 items");
   await screen.findByText("No items yet");
-  await app.tap("Restore from backup", "Replace all", "Replace everything", "Show items");
+  await app.tapControls("Restore from backup", "Replace all", "Replace everything", "Show items");
 
   expect(await screen.findByText("Item 5")).toBeOnTheScreen();
   expect(await snapshotCollection(app)).toEqual(expectedSnapshot);
@@ -147,7 +147,7 @@ test("12. the scanner explains a denied camera permission", async () => {
   const app = await launchApp();
   app.camera.setPermission("denied");
 
-  await app.tap("Scan barcode");
+  await app.tapControls("Scan barcode");
 
   expect(await screen.findByText("Camera access is off")).toBeOnTheScreen();
   expect(await findControl("Open Settings")).toBeOnTheScreen();
@@ -157,9 +157,9 @@ test("12. the scanner explains a denied camera permission", async () => {
 test("a date picked with this platform's picker is saved", async () => {
   const app = await launchOnForm();
 
-  await app.fill({ Name: "Lamp" });
+  await app.fillFields({ Name: "Lamp" });
   await app.pickDate("Purchase date", "2024-03-23");
-  await app.tap("Save");
+  await app.tapControls("Save");
 
   expect(await screen.findByText("Mar 23, 2024")).toBeOnTheScreen();
 });

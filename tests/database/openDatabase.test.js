@@ -12,12 +12,12 @@ async function openTestDatabase() {
 test("a read waits for the running transaction and does not see its rolled-back rows", async () => {
   const { database } = await openTestDatabase();
 
-  const write = database.write(async (connection) => {
-    await connection.run(INSERT_SQL, ["a", "a"]);
+  const write = database.runTransaction(async (connection) => {
+    await connection.runStatement(INSERT_SQL, ["a", "a"]);
     await new Promise((resolve) => setTimeout(resolve, 10));
     throw new Error("Injected failure");
   });
-  const read = database.read((connection) => connection.getAll("SELECT id FROM categories"));
+  const read = database.runRead((connection) => connection.getAllRows("SELECT id FROM categories"));
 
   await expect(write).rejects.toThrow("Injected failure");
   expect(await read).toEqual([]);
@@ -28,7 +28,7 @@ test("a full disk is reported as such, and not as a failed rollback", async () =
   await connection.executeScript("PRAGMA max_page_count = 1");
 
   const error = await database
-    .write(() => connection.run(INSERT_SQL, ["a", "x".repeat(100_000)]))
+    .runTransaction(() => connection.runStatement(INSERT_SQL, ["a", "x".repeat(100_000)]))
     .catch((cause) => cause);
 
   expect(isStorageFullError(error)).toBe(true);

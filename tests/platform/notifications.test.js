@@ -22,7 +22,12 @@ beforeEach(() => jest.clearAllMocks());
 test("schedules a date trigger on the channel, with the item's id", async () => {
   const fireAt = new Date("2027-05-31T09:00:00");
 
-  await createNotifications().schedule({ itemId: "item-1", title: "Title", body: "Body", fireAt });
+  await createNotifications().scheduleNotification({
+    itemId: "item-1",
+    title: "Title",
+    body: "Body",
+    fireAt,
+  });
 
   expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
     content: { title: "Title", body: "Body", data: { itemId: "item-1" } },

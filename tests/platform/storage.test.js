@@ -6,14 +6,16 @@ import { fileSystem } from "@/platform/fileSystem";
 jest.mock("expo-sqlite", () => ({ openDatabaseAsync: jest.fn() }));
 
 describe("database", () => {
-  test("runMany prepares once, and finalizes after a failed row", async () => {
+  test("runStatementBatch prepares once, and finalizes after a failed row", async () => {
     const statement = { executeAsync: jest.fn(), finalizeAsync: jest.fn() };
     const prepareAsync = jest.fn(async () => statement);
     statement.executeAsync.mockResolvedValueOnce().mockRejectedValueOnce(new Error("disk is full"));
     openDatabaseAsync.mockResolvedValue({ prepareAsync });
     const connection = await openConnection("test.db");
 
-    await expect(connection.runMany("SQL", [[1], [2], [3]])).rejects.toThrow("disk is full");
+    await expect(connection.runStatementBatch("SQL", [[1], [2], [3]])).rejects.toThrow(
+      "disk is full",
+    );
 
     expect(prepareAsync.mock.calls).toEqual([["SQL"]]);
     expect(statement.executeAsync.mock.calls).toEqual([[[1]], [[2]]]);
@@ -24,7 +26,7 @@ describe("database", () => {
     const getAllAsync = jest.fn();
     openDatabaseAsync.mockResolvedValue({ getAllAsync });
 
-    await (await openConnection("test.db")).getAll("SQL");
+    await (await openConnection("test.db")).getAllRows("SQL");
 
     expect(getAllAsync).toHaveBeenCalledWith("SQL", []);
   });

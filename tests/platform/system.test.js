@@ -76,8 +76,8 @@ test("the system appearance clears the override", () => {
 });
 
 test("keep-awake is released under the tag that activated it", () => {
-  system.keepAwake.activate();
-  system.keepAwake.deactivate();
+  system.keepAwake.acquireWakeLock();
+  system.keepAwake.releaseWakeLock();
 
   expect(deactivateKeepAwake.mock.calls).toEqual([activateKeepAwakeAsync.mock.lastCall]);
 });

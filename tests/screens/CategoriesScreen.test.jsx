@@ -6,17 +6,17 @@ async function launchWithKitchen() {
   const { id: categoryId } = await app.categoryService.saveCategory({ name: "KÜCHE" });
   await app.addItem({ name: "Kettle", categoryId });
   await app.addItem({ name: "Ladder" });
-  await app.launch();
-  await app.tap("Categories");
+  await app.launchApp();
+  await app.tapControls("Categories");
   return app;
 }
 
 test("a fresh install has no categories, and adds a suggested one with a tap", async () => {
   const app = await launchApp();
-  await app.tap("Categories");
+  await app.tapControls("Categories");
   await screen.findByText("No categories yet");
 
-  await app.tap("Tools");
+  await app.tapControls("Tools");
 
   expect(await findControl("Tools, 0 items")).toBeOnTheScreen();
 });
@@ -24,9 +24,9 @@ test("a fresh install has no categories, and adds a suggested one with a tap", a
 test("renames a category and changes its icon", async () => {
   const app = await launchWithKitchen();
 
-  await app.tap("More for KÜCHE", "Rename or change icon", "Fridge icon");
-  await app.fill({ "Category name": "Pantry" });
-  await app.tap("Save category");
+  await app.tapControls("More for KÜCHE", "Rename or change icon", "Fridge icon");
+  await app.fillFields({ "Category name": "Pantry" });
+  await app.tapControls("Save category");
 
   await findControl("Pantry, 1 item");
   expect(await app.categoryService.listCategories()).toMatchObject([{ icon: "fridge-outline" }]);
@@ -38,9 +38,9 @@ test.each([
 ])("refuses the name %j", async (name, expectedMessage) => {
   const app = await launchWithKitchen();
 
-  await app.tap("New category");
-  await app.fill({ "Category name": name });
-  await app.tap("Save category");
+  await app.tapControls("New category");
+  await app.fillFields({ "Category name": name });
+  await app.tapControls("Save category");
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
@@ -48,7 +48,7 @@ test.each([
 test("a tap shows the category's items", async () => {
   const app = await launchWithKitchen();
 
-  await app.tap("KÜCHE, 1 item");
+  await app.tapControls("KÜCHE, 1 item");
 
   await screen.findByText("Kettle");
   await waitUntilAbsent("Ladder");

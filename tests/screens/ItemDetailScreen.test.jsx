@@ -16,7 +16,7 @@ test.each([
   const fields = { serial: "SN-1", model: "DHP486", barcode: "4006381333931" };
   const app = await launchOnDetail(fields, { clipboard: { copyText } });
 
-  await app.tap(controlName);
+  await app.tapControls(controlName);
 
   expect(copyText).toHaveBeenCalledWith(expectedText);
 });
@@ -45,11 +45,11 @@ test("shows the warranty's remaining days", async () => {
 describe("reminders", () => {
   test("permission is requested when the first warranty is saved, and not at launch", async () => {
     const app = await launchOnForm();
-    await app.fill({ Name: "Lamp" });
-    await app.tap("1 year");
+    await app.fillFields({ Name: "Lamp" });
+    await app.tapControls("1 year");
     expect(await app.notifications.getPermission()).toBe("undetermined");
 
-    await app.tap("Save");
+    await app.tapControls("Save");
 
     expect(await screen.findByText("Reminder on Dec 11, 2027 at 9:00")).toBeOnTheScreen();
     expect(app.notifications.listScheduled()).toMatchObject([
@@ -70,7 +70,7 @@ describe("reminders", () => {
     const app = await createTestApp();
     app.notifications.emitTap((await app.addItem({ name: "Boiler" })).id);
 
-    await app.launch();
+    await app.launchApp();
 
     await findControl("Edit");
     expect(screen.getByRole("heading", { name: "Boiler" })).toBeOnTheScreen();

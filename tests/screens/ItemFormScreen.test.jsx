@@ -8,14 +8,14 @@ import {
 } from "../support/renderApp";
 
 async function saveAndGetItem(app) {
-  await app.tap("Save");
+  await app.tapControls("Save");
   await findControl("Edit");
   return (await app.listStoredItems()).at(-1);
 }
 
 test("saves every field", async () => {
   const app = await launchOnForm();
-  await app.fill({
+  await app.fillFields({
     Name: " Drill ",
     Brand: "Makita",
     Model: "DHP486",
@@ -27,7 +27,7 @@ test("saves every field", async () => {
     "Storage location": "Garage",
     Notes: "Blue case",
   });
-  await app.tap("Currency, USD", /^EUR/, "Category", "Tools");
+  await app.tapControls("Currency, USD", /^EUR/, "Category", "Tools");
   await app.pickDate("Purchase date", "2026-06-07");
   await app.pickDate("Warranty expiry", "2028-06-07");
 
@@ -52,8 +52,8 @@ test("saves every field", async () => {
 test("shows every invalid field's error at once, and saves nothing", async () => {
   const app = await launchOnForm();
 
-  await app.fill({ Barcode: "12345", Price: "-5", Quantity: "0" });
-  await app.tap("Save");
+  await app.fillFields({ Barcode: "12345", Price: "-5", Quantity: "0" });
+  await app.tapControls("Save");
 
   expect(await screen.findByText("A barcode has 8, 12 or 13 digits")).toBeOnTheScreen();
   expect(screen.getByText("The price can't be negative")).toBeOnTheScreen();
@@ -64,8 +64,8 @@ test("shows every invalid field's error at once, and saves nothing", async () =>
 test("saves a wrong check digit after confirmation", async () => {
   const app = await launchOnForm();
 
-  await app.fill({ Name: "Pen", Barcode: "4006381333932" });
-  await app.tap("Save", "Save anyway");
+  await app.fillFields({ Name: "Pen", Barcode: "4006381333932" });
+  await app.tapControls("Save", "Save anyway");
 
   await findControl("Edit");
   expect(await app.listStoredItems()).toMatchObject([{ barcode: "4006381333932" }]);
@@ -74,9 +74,9 @@ test("saves a wrong check digit after confirmation", async () => {
 test("saves a duplicate serial after Save anyway", async () => {
   const app = await launchWithItems({ serial: "SN-4471", brand: "Acme" });
 
-  await app.tap("Add");
-  await app.fill({ Name: "Second", Brand: "ACME", "Serial number": "sn-4471 " });
-  await app.tap("Save", "Save anyway");
+  await app.tapControls("Add");
+  await app.fillFields({ Name: "Second", Brand: "ACME", "Serial number": "sn-4471 " });
+  await app.tapControls("Save", "Save anyway");
 
   await findControl("Edit");
   expect(await app.listStoredItems()).toHaveLength(2);
@@ -85,9 +85,9 @@ test("saves a duplicate serial after Save anyway", async () => {
 test("refuses a warranty that ends before the purchase", async () => {
   const app = await launchOnForm();
 
-  await app.fill({ Name: "Lamp" });
+  await app.fillFields({ Name: "Lamp" });
   await app.pickDate("Warranty expiry", "2026-01-01");
-  await app.tap("Today");
+  await app.tapControls("Today");
 
   expect(
     await screen.findByText("The warranty can't end before the purchase date"),
@@ -97,7 +97,7 @@ test("refuses a warranty that ends before the purchase", async () => {
 test("warns about a future purchase date and still saves it", async () => {
   const app = await launchOnForm();
 
-  await app.fill({ Name: "Lamp" });
+  await app.fillFields({ Name: "Lamp" });
   await app.pickDate("Purchase date", "2027-02-01");
 
   expect(screen.getByText("This date is in the future")).toBeOnTheScreen();
@@ -107,7 +107,7 @@ test("warns about a future purchase date and still saves it", async () => {
 test("clears a date that was set by mistake", async () => {
   const app = await launchOnDetail({ purchaseDate: "2026-06-07" });
 
-  await app.tap("Edit", "Clear purchase date");
+  await app.tapControls("Edit", "Clear purchase date");
 
   expect(await saveAndGetItem(app)).toMatchObject({ purchaseDate: null });
 });
@@ -121,8 +121,8 @@ test("an edit keeps the fields that were not touched", async () => {
     attachmentKinds: ["label"],
   });
 
-  await app.tap("Edit");
-  await app.fill({ Name: "Hammer drill" });
+  await app.tapControls("Edit");
+  await app.fillFields({ Name: "Hammer drill" });
 
   expect(await saveAndGetItem(app)).toEqual({
     ...app.item,
@@ -133,7 +133,7 @@ test("an edit keeps the fields that were not touched", async () => {
 
 test("a double tap on Save creates one item", async () => {
   const app = await launchOnForm();
-  await app.fill({ Name: "Lamp" });
+  await app.fillFields({ Name: "Lamp" });
   const saveButton = await findControl("Save");
 
   await act(async () => [1, 2].forEach(() => fireEvent.press(saveButton)));
@@ -146,20 +146,20 @@ test("a full database shows Not enough storage and keeps the form", async () => 
   const app = await launchOnForm();
   await app.connection.executeScript("PRAGMA max_page_count = 1");
 
-  await app.fill({ Name: "Lamp", Notes: "é".repeat(4000) });
-  await app.tap("Save");
+  await app.fillFields({ Name: "Lamp", Notes: "é".repeat(4000) });
+  await app.tapControls("Save");
 
   await screen.findByText("Not enough storage");
-  await app.tap("OK");
+  await app.tapControls("OK");
   expect(await findField("Name")).toHaveDisplayValue("Lamp");
 });
 
 test("creates a category from the picker and selects it", async () => {
   const app = await launchOnForm();
 
-  await app.tap("Category", "New category…");
-  await app.fill({ "Category name": "Garden" });
-  await app.tap("Save category");
+  await app.tapControls("Category", "New category…");
+  await app.fillFields({ "Category name": "Garden" });
+  await app.tapControls("Save category");
 
   expect(await findControl("Category, Garden")).toBeOnTheScreen();
 });
@@ -174,23 +174,23 @@ describe("unsaved changes", () => {
   test("Cancel leaves an untouched form at once", async () => {
     const app = await launchOnForm();
 
-    await app.tap("Cancel");
+    await app.tapControls("Cancel");
 
     expect(await screen.findByText("No items yet")).toBeOnTheScreen();
   });
 
   test("Keep editing retains the typed text", async () => {
     const app = await launchOnForm();
-    await app.fill({ Name: "Lamp" });
+    await app.fillFields({ Name: "Lamp" });
 
-    await app.tap("Cancel", "Keep editing");
+    await app.tapControls("Cancel", "Keep editing");
 
     expect(await findField("Name")).toHaveDisplayValue("Lamp");
   });
 
   test("the back gesture asks too", async () => {
     const app = await launchOnForm();
-    await app.fill({ Name: "Lamp" });
+    await app.fillFields({ Name: "Lamp" });
     const [formScreen] = screen.UNSAFE_root.findAll(
       (node) => node.props.preventNativeDismiss === true,
     );
@@ -204,22 +204,22 @@ describe("unsaved changes", () => {
 
   test("typed text comes back after the app is killed", async () => {
     const app = await launchOnForm();
-    await app.fill({ Name: "Lamp" });
+    await app.fillFields({ Name: "Lamp" });
     await waitFor(async () => expect(await app.draftService.listDrafts()).toHaveLength(1));
 
-    await app.launch();
+    await app.launchApp();
 
     expect(await findField("Name")).toHaveDisplayValue("Lamp");
   });
 
   test("a discarded form does not come back", async () => {
     const app = await launchOnForm();
-    await app.fill({ Name: "Lamp" });
+    await app.fillFields({ Name: "Lamp" });
     await waitFor(async () => expect(await app.draftService.listDrafts()).toHaveLength(1));
-    await app.tap("Cancel", "Discard");
+    await app.tapControls("Cancel", "Discard");
     await screen.findByText("No items yet");
 
-    await app.launch();
+    await app.launchApp();
 
     expect(await screen.findByText("No items yet")).toBeOnTheScreen();
   });

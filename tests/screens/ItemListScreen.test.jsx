@@ -30,7 +30,7 @@ test("the expiring tile filters the list, and the filter icon counts it", async 
     { name: "Kettle" },
   );
 
-  await app.tap("Expiring soon, 1");
+  await app.tapControls("Expiring soon, 1");
 
   await waitUntilAbsent("Kettle");
   expect(await findControl("Filters, 1 active")).toBeOnTheScreen();
@@ -49,20 +49,20 @@ test("badges move on when the app is resumed the next day", async () => {
 test("quick typing causes one search", async () => {
   const app = await launchWithItems({ name: "Kettle" });
   await screen.findByText("Kettle");
-  const getAll = jest.spyOn(app.connection, "getAll");
+  const getAllRows = jest.spyOn(app.connection, "getAllRows");
   const searchField = screen.getByLabelText("Search items");
 
   for (const text of ["z", "zz", "zzz"]) await emitEvent(searchField, "changeText", text);
 
   await screen.findByText("No matching items");
-  expect(getAll.mock.calls.filter(([sql]) => sql.includes("WITH matches"))).toHaveLength(1);
+  expect(getAllRows.mock.calls.filter(([sql]) => sql.includes("WITH matches"))).toHaveLength(1);
 });
 
 test("the no-results state clears the search", async () => {
   const app = await launchWithItems({ name: "Kettle" });
-  await app.fill({ "Search items": "zzz" });
+  await app.fillFields({ "Search items": "zzz" });
 
-  await app.tap("Clear search");
+  await app.tapControls("Clear search");
 
   expect(await screen.findByText("Kettle")).toBeOnTheScreen();
 });
@@ -70,16 +70,16 @@ test("the no-results state clears the search", async () => {
 test("a row shows the hidden field that the search matched", async () => {
   const app = await launchWithItems({ serial: "SN-4471" });
 
-  await app.fill({ "Search items": "sn4471" });
+  await app.fillFields({ "Search items": "sn4471" });
 
   expect(await screen.findByText("Serial: SN-4471")).toBeOnTheScreen();
 });
 
 test("the sort is remembered after a relaunch", async () => {
   const app = await launchWithItems({ name: "Axe" }, { name: "Zither" });
-  await app.tap("Sort", "Name");
+  await app.tapControls("Sort", "Name");
 
-  await app.launch();
+  await app.launchApp();
 
   await screen.findByText("Axe");
   expect(getListedItems().map(({ name }) => name)).toEqual(["Axe", "Zither"]);
@@ -88,7 +88,7 @@ test("the sort is remembered after a relaunch", async () => {
 test("loads one page at first, and the next at the end of the list", async () => {
   const app = await createTestApp();
   const items = await seedGeneratedItems(app, 300);
-  await app.launch();
+  await app.launchApp();
   await screen.findByText("Purchase value");
   expect(items.length).toBeGreaterThan(2 * ITEM_PAGE_SIZE);
   expect(getListedItems()).toHaveLength(ITEM_PAGE_SIZE);
@@ -101,10 +101,10 @@ test("loads one page at first, and the next at the end of the list", async () =>
 test("a failed read offers a retry", async () => {
   const app = await launchWithItems({ name: "Kettle" });
   await screen.findByText("Kettle");
-  jest.spyOn(app.connection, "getAll").mockRejectedValueOnce(new Error("disk I/O error"));
-  await app.fill({ "Search items": "kettle" });
+  jest.spyOn(app.connection, "getAllRows").mockRejectedValueOnce(new Error("disk I/O error"));
+  await app.fillFields({ "Search items": "kettle" });
 
-  await app.tap("Try again");
+  await app.tapControls("Try again");
 
   expect(await screen.findByText("Kettle")).toBeOnTheScreen();
 });
@@ -112,11 +112,11 @@ test("a failed read offers a retry", async () => {
 test("a sold item leaves the list, and search still finds it with its status", async () => {
   const app = await launchWithItems({ name: "Bike" }, { name: "Kettle" });
 
-  await app.tap("Bike", "Item menu", "Change status", "Sold", "Save status");
+  await app.tapControls("Bike", "Item menu", "Change status", "Sold", "Save status");
   await screen.findByText("Sold on Jan 10, 2027");
-  await app.tap("Back");
+  await app.tapControls("Back");
   await waitUntilAbsent("Bike");
-  await app.fill({ "Search items": "bike" });
+  await app.fillFields({ "Search items": "bike" });
 
   expect(await findControl("Bike")).toHaveTextContent(/Sold/);
 });
@@ -132,9 +132,9 @@ describe("selection", () => {
   test("Select all takes the matches that are not loaded", async () => {
     const app = await createTestApp();
     const items = await seedGeneratedItems(app, 120);
-    await app.launch();
+    await app.launchApp();
 
-    await app.tap("List menu", "Select", "Select all");
+    await app.tapControls("List menu", "Select", "Select all");
 
     const ownedCount = items.filter(({ ownershipStatus }) => ownershipStatus === "owned").length;
     expect(await screen.findByText(`${ownedCount} selected`)).toBeOnTheScreen();
@@ -149,7 +149,7 @@ describe("selection", () => {
   ])("%j changes only the selected item", async (controlNames, expectedFields) => {
     const app = await selectFirstOfTwo();
 
-    await app.tap("Actions", ...controlNames);
+    await app.tapControls("Actions", ...controlNames);
 
     await screen.findByText("1 item updated");
     expect(await app.listStoredItems()).toMatchObject([
@@ -161,9 +161,9 @@ describe("selection", () => {
   test("Change location accepts a new location", async () => {
     const app = await selectFirstOfTwo();
 
-    await app.tap("Actions", "Change location");
-    await app.fill({ "Search or type a new location": "Attic" });
-    await app.tap('Use "Attic"');
+    await app.tapControls("Actions", "Change location");
+    await app.fillFields({ "Search or type a new location": "Attic" });
+    await app.tapControls('Use "Attic"');
 
     await screen.findByText("1 item updated");
     expect(await app.listStoredItems()).toMatchObject([
@@ -175,7 +175,7 @@ describe("selection", () => {
   test("Export spreadsheet holds only the selected item", async () => {
     const app = await selectFirstOfTwo();
 
-    await app.tap("Actions", "Export spreadsheet");
+    await app.tapControls("Actions", "Export spreadsheet");
 
     await waitFor(() => expect(app.sharing.sharedFiles).toHaveLength(1));
     const csvText = Buffer.from(app.fileSystem.readFile(app.sharing.sharedFiles[0].uri)).toString();

@@ -30,7 +30,7 @@ describe("scanning a barcode", () => {
     };
     const app = await launchApp(overrides);
 
-    await app.tap("Scan barcode");
+    await app.tapControls("Scan barcode");
     await app.scanCodes(...Array.from({ length: 10 }, () => ({ ...HEADPHONES_CODE })));
 
     await screen.findByDisplayValue("Wireless headphones");
@@ -42,10 +42,10 @@ describe("scanning a barcode", () => {
   test("Skip opens the form with only the barcode", async () => {
     const lookup = createDeferredLookup();
     const app = await launchApp(lookup);
-    await app.tap("Scan barcode");
+    await app.tapControls("Scan barcode");
     await app.scanCodes(HEADPHONES_CODE);
 
-    await app.tap("Skip");
+    await app.tapControls("Skip");
     await lookup.finishLookup();
 
     expect(await findField("Barcode")).toHaveDisplayValue(HEADPHONES_CODE.data);
@@ -55,10 +55,10 @@ describe("scanning a barcode", () => {
   test("closing the scanner drops a late result", async () => {
     const lookup = createDeferredLookup();
     const app = await launchApp(lookup);
-    await app.tap("Scan barcode");
+    await app.tapControls("Scan barcode");
     await app.scanCodes(HEADPHONES_CODE);
 
-    await app.tap("Close");
+    await app.tapControls("Close");
     await lookup.finishLookup();
 
     expect(screen.getByText("No items yet")).toBeOnTheScreen();
@@ -66,9 +66,9 @@ describe("scanning a barcode", () => {
 
   test("the form's scan icon returns to the same draft", async () => {
     const app = await launchOnForm();
-    await app.fill({ Name: "My headphones" });
+    await app.fillFields({ Name: "My headphones" });
 
-    await app.tap("Scan barcode");
+    await app.tapControls("Scan barcode");
     await app.scanCodes(HEADPHONES_CODE);
 
     await screen.findByDisplayValue("Sony");
@@ -78,7 +78,7 @@ describe("scanning a barcode", () => {
   test("the torch button turns the torch on", async () => {
     const app = await launchApp();
 
-    await app.tap("Scan barcode", "Torch");
+    await app.tapControls("Scan barcode", "Torch");
 
     expect(screen.getByTestId("camera")).toHaveProp("isTorchOn", true);
   });
@@ -88,14 +88,14 @@ describe("camera permission", () => {
   async function openScanner(permission) {
     const app = await launchApp();
     app.camera.setPermission(permission);
-    await app.tap("Scan barcode");
+    await app.tapControls("Scan barcode");
     return app;
   }
 
   test("is requested after an explanation", async () => {
     const app = await openScanner("undetermined");
 
-    await app.tap("Continue");
+    await app.tapControls("Continue");
 
     expect(await screen.findByTestId("camera")).toBeOnTheScreen();
   });
@@ -115,7 +115,7 @@ describe("camera permission", () => {
 
     await emitEvent(await screen.findByTestId("camera"), "unavailable");
     await screen.findByText("No camera available");
-    await app.tap("Enter manually");
+    await app.tapControls("Enter manually");
 
     expect(await screen.findByText("New item")).toBeOnTheScreen();
   });
@@ -125,10 +125,10 @@ describe("Look up", () => {
   test("keeps a name that is typed while it runs", async () => {
     const lookup = createDeferredLookup();
     const app = await launchOnForm(lookup);
-    await app.fill({ Barcode: HEADPHONES_CODE.data });
-    await app.tap("Look up");
+    await app.fillFields({ Barcode: HEADPHONES_CODE.data });
+    await app.tapControls("Look up");
 
-    await app.fill({ Name: "Typed name" });
+    await app.fillFields({ Name: "Typed name" });
     await lookup.finishLookup();
 
     await screen.findByDisplayValue("Looked-up brand");
@@ -138,10 +138,10 @@ describe("Look up", () => {
   test("drops its result when the barcode has changed", async () => {
     const lookup = createDeferredLookup();
     const app = await launchOnForm(lookup);
-    await app.fill({ Barcode: HEADPHONES_CODE.data });
-    await app.tap("Look up");
+    await app.fillFields({ Barcode: HEADPHONES_CODE.data });
+    await app.tapControls("Look up");
 
-    await app.fill({ Barcode: "4548" });
+    await app.fillFields({ Barcode: "4548" });
     await lookup.finishLookup();
 
     expect(await findField("Name")).toHaveDisplayValue("");
@@ -150,8 +150,8 @@ describe("Look up", () => {
   test("says when there is no product", async () => {
     const app = await launchOnForm();
 
-    await app.fill({ Barcode: FAKE_BARCODES.unknown });
-    await app.tap("Look up");
+    await app.fillFields({ Barcode: FAKE_BARCODES.unknown });
+    await app.tapControls("Look up");
 
     expect(
       await screen.findByText("No product info found — enter details manually"),
@@ -160,12 +160,12 @@ describe("Look up", () => {
 
   test("credits its source and downloads the image only on a tap", async () => {
     const app = await launchOnForm();
-    await app.fill({ Barcode: HEADPHONES_CODE.data });
-    await app.tap("Look up");
+    await app.fillFields({ Barcode: HEADPHONES_CODE.data });
+    await app.tapControls("Look up");
     await findControl(/Open Food Facts/);
     expect(app.fileSystem.files.size).toBe(0);
 
-    await app.tap("Add as photo");
+    await app.tapControls("Add as photo");
 
     expect(await findControl("Attachment 1, Photo")).toBeOnTheScreen();
   });
@@ -173,14 +173,14 @@ describe("Look up", () => {
 
 test("scanning a label lists its codes, with the serial taken out of GS1 data", async () => {
   const app = await launchOnForm();
-  await app.tap("Scan serial number");
+  await app.tapControls("Scan serial number");
 
   await app.scanCodes(
     { type: "code39", data: "PN-1" },
     { type: "datamatrix", data: "010454873613258021AB12\x1d10LOT" },
   );
   await findControl("Use PN-1");
-  await app.tap("Use AB12");
+  await app.tapControls("Use AB12");
 
   await waitFor(async () => expect(await findField("Serial number")).toHaveDisplayValue("AB12"));
 });
@@ -192,7 +192,7 @@ describe("Scan to find", () => {
       { name: "Left speaker", barcode: "036000291452" },
       { name: "Right speaker", barcode: "036000291452" },
     );
-    await app.tap("Scan to find");
+    await app.tapControls("Scan to find");
     await app.scanCodes(code);
     return app;
   }
@@ -207,7 +207,7 @@ describe("Scan to find", () => {
     const app = await scanToFind({ type: "ean13", data: "0036000291452" });
 
     await screen.findByText("2 items have this code");
-    await app.tap("Right speaker");
+    await app.tapControls("Right speaker");
 
     expect(await screen.findByRole("heading", { name: "Right speaker" })).toBeOnTheScreen();
   });
@@ -215,7 +215,7 @@ describe("Scan to find", () => {
   test("offers to add an unknown code", async () => {
     const app = await scanToFind({ type: "qr", data: "XY-99" });
 
-    await app.tap("Add as new item");
+    await app.tapControls("Add as new item");
 
     expect(await findField("Serial number")).toHaveDisplayValue("XY-99");
   });

@@ -10,9 +10,9 @@ import {
 test("the default currency applies to a new item", async () => {
   const app = await launchApp();
 
-  await app.tap("Settings", /^Default currency/);
-  await app.fill({ "Search currencies": "yen" });
-  await app.tap(/^JPY/, "Items", "Add manually");
+  await app.tapControls("Settings", /^Default currency/);
+  await app.fillFields({ "Search currencies": "yen" });
+  await app.tapControls(/^JPY/, "Items", "Add manually");
 
   expect(await findControl("Currency, JPY")).toBeOnTheScreen();
 });
@@ -21,7 +21,7 @@ test("the appearance reaches the system's views", async () => {
   const setColorScheme = jest.fn();
   const app = await launchApp({ appearance: { setColorScheme, hideSplashScreen: () => {} } });
 
-  await app.tap("Settings", /^Appearance/, "Dark");
+  await app.tapControls("Settings", /^Appearance/, "Dark");
 
   await waitFor(() => expect(setColorScheme).toHaveBeenLastCalledWith("dark"));
 });
@@ -29,7 +29,7 @@ test("the appearance reaches the system's views", async () => {
 test("a new lead time reschedules the reminders", async () => {
   const app = await launchWithItems({ warrantyExpiry: "2028-01-10" });
 
-  await app.tap("Settings", /^Warranty reminder/, "7 days before");
+  await app.tapControls("Settings", /^Warranty reminder/, "7 days before");
 
   await waitFor(() =>
     expect(app.notifications.listScheduled()).toMatchObject([
@@ -43,7 +43,7 @@ test("denied notifications are named, with a link to the system settings", async
   const app = await launchApp({ linking: { openSettings } });
   app.notifications.setPermission("denied");
 
-  await app.tap("Settings", "Notifications off in system settings");
+  await app.tapControls("Settings", "Notifications off in system settings");
 
   expect(openSettings).toHaveBeenCalledTimes(1);
 });
@@ -51,7 +51,7 @@ test("denied notifications are named, with a link to the system settings", async
 describe("Create backup", () => {
   async function shareBackup(...answers) {
     const app = await launchWithItems({ name: "Kettle" });
-    await app.tap("Settings", "Create backup", ...answers);
+    await app.tapControls("Settings", "Create backup", ...answers);
     await waitUntilAbsent("Did you save the backup?");
     return app;
   }
@@ -61,8 +61,8 @@ describe("Create backup", () => {
     await screen.findByText("Last backup Jan 10, 2027");
 
     await app.addItem();
-    await app.launch();
-    await app.tap("Settings");
+    await app.launchApp();
+    await app.tapControls("Settings");
 
     expect(await screen.findByText("1 item changed since")).toBeOnTheScreen();
   });
@@ -82,30 +82,30 @@ describe("Create backup", () => {
 
   test("includes the items that a filter hides", async () => {
     const app = await launchWithItems({ name: "Kettle" }, { name: "Lamp" });
-    await app.fill({ "Search items": "kettle" });
+    await app.fillFields({ "Search items": "kettle" });
     await waitUntilAbsent("Lamp");
 
-    await app.tap("Settings", "Create backup");
+    await app.tapControls("Settings", "Create backup");
 
     expect(await screen.findByText(/holds 2 items/)).toBeOnTheScreen();
   });
 
   test("keeps the screen awake until Cancel stops it", async () => {
-    const keepAwake = { activate: jest.fn(), deactivate: jest.fn() };
+    const keepAwake = { acquireWakeLock: jest.fn(), releaseWakeLock: jest.fn() };
     const app = await createTestApp({ keepAwake });
     await app.addItem({ attachmentKinds: ["photo", "photo"] });
-    await app.launch();
+    await app.launchApp();
     let finishRead;
     app.fileSystem.readBase64 = () => new Promise((resolve) => (finishRead = resolve));
-    await app.tap("Settings", "Create backup");
+    await app.tapControls("Settings", "Create backup");
     await waitFor(() => expect(finishRead).toBeDefined());
-    expect(keepAwake.deactivate).not.toHaveBeenCalled();
+    expect(keepAwake.releaseWakeLock).not.toHaveBeenCalled();
 
-    await app.tap("Cancel");
+    await app.tapControls("Cancel");
     finishRead("");
 
     await waitUntilAbsent("Creating backup");
-    expect(keepAwake.deactivate).toHaveBeenCalledTimes(1);
+    expect(keepAwake.releaseWakeLock).toHaveBeenCalledTimes(1);
     expect(app.sharing.sharedFiles).toEqual([]);
   });
 });
@@ -116,7 +116,7 @@ test("the list prompts for a backup after 30 days, until dismissed", async () =>
   await app.returnToForeground();
   await screen.findByText("Changes to 1 item are not in any backup.");
 
-  await app.tap("Not now");
+  await app.tapControls("Not now");
 
   await waitUntilAbsent(/not in any backup/);
 });

@@ -8,22 +8,22 @@ import {
 } from "../support/renderApp";
 
 async function saveAndGetAttachments(app) {
-  await app.tap("Save");
+  await app.tapControls("Save");
   await findControl("Edit");
   return (await app.listStoredItems())[0].attachments;
 }
 
 async function addAttachments(app, source, kindLabel) {
-  await app.tap(source);
+  await app.tapControls(source);
   await screen.findByText(/^What do(es)? th(is|ese) show\?$/);
-  await app.tap(kindLabel);
+  await app.tapControls(kindLabel);
 }
 
 describe("in the form", () => {
   test("several library images are stored with the chosen kind and relative paths", async () => {
     const app = await launchOnForm();
     app.imagePicker.setLibraryImageCount(2);
-    await app.fill({ Name: "Lamp" });
+    await app.fillFields({ Name: "Lamp" });
 
     await addAttachments(app, "Library", "Receipt");
 
@@ -41,7 +41,7 @@ describe("in the form", () => {
     const app = await launchOnForm();
     await addAttachments(app, "Camera", "Photo");
 
-    await app.tap("Cancel", "Discard");
+    await app.tapControls("Cancel", "Discard");
 
     await screen.findByText("No items yet");
     expect([...app.fileSystem.files.keys()]).toEqual([]);
@@ -50,7 +50,7 @@ describe("in the form", () => {
   test("removing an image and cancelling keeps it", async () => {
     const app = await launchOnDetail({ attachmentKinds: ["photo"] });
 
-    await app.tap("Edit", "Attachment 1, Photo", "Remove", "Cancel", "Discard");
+    await app.tapControls("Edit", "Attachment 1, Photo", "Remove", "Cancel", "Discard");
 
     await findControl("Edit");
     expect(await app.listStoredItems()).toEqual([app.item]);
@@ -61,7 +61,7 @@ describe("in the form", () => {
     const app = await launchOnDetail({ attachmentKinds: ["photo", "receipt", "photo"] });
     const [first, second, third] = app.item.attachments.map(({ id }) => id);
 
-    await app.tap("Edit", "Attachment 3, Photo", "Set as cover");
+    await app.tapControls("Edit", "Attachment 3, Photo", "Set as cover");
 
     expect((await saveAndGetAttachments(app)).map(({ id }) => id)).toEqual([third, first, second]);
   });
@@ -69,10 +69,10 @@ describe("in the form", () => {
   test("the library fills an item up to 30 attachments, and no further", async () => {
     const app = await launchOnDetail({ attachmentKinds: Array(29).fill("receipt") });
     app.imagePicker.setLibraryImageCount(5);
-    await app.tap("Edit");
+    await app.tapControls("Edit");
 
     await addAttachments(app, "Library", "Label");
-    await app.tap("Camera");
+    await app.tapControls("Camera");
 
     expect(await screen.findByText("Attachment limit reached")).toBeOnTheScreen();
     expect(await app.listAttachmentFiles()).toHaveLength(30);
@@ -85,7 +85,7 @@ describe("in the form", () => {
       const app = await launchOnForm({ linking: { openSettings } });
       app.imagePicker.setNextStatus("denied");
 
-      await app.tap(source, "Open Settings");
+      await app.tapControls(source, "Open Settings");
 
       expect(openSettings).toHaveBeenCalledTimes(1);
     },
@@ -93,13 +93,13 @@ describe("in the form", () => {
 
   test("the draft and its photo come back when the app is ended behind the camera", async () => {
     const app = await launchOnForm();
-    await app.fill({ Name: "Lamp" });
+    await app.fillFields({ Name: "Lamp" });
     await addAttachments(app, "Library", "Receipt");
     app.imagePicker.takePhoto = () => new Promise(() => {});
-    await app.tap("Camera");
+    await app.tapControls("Camera");
     app.imagePicker.addPendingPhoto();
 
-    await app.launch();
+    await app.launchApp();
 
     await findControl("Attachment 2, Photo");
     expect(await findField("Name")).toHaveDisplayValue("Lamp");
@@ -112,13 +112,13 @@ describe("in the form", () => {
 
   test("an image survives a failed save, and is stored by the retry", async () => {
     const app = await launchOnForm();
-    await app.fill({ Name: "Lamp" });
+    await app.fillFields({ Name: "Lamp" });
     await addAttachments(app, "Camera", "Photo");
     jest
-      .spyOn(app.connection, "runMany")
+      .spyOn(app.connection, "runStatementBatch")
       .mockRejectedValueOnce(new Error("database or disk is full"));
 
-    await app.tap("Save", "OK");
+    await app.tapControls("Save", "OK");
 
     expect(await saveAndGetAttachments(app)).toHaveLength(1);
     expect(await app.listAttachmentFiles()).toHaveLength(1);
@@ -129,7 +129,7 @@ describe("in the viewer", () => {
   test("shows the kind and position of each image", async () => {
     const app = await launchOnDetail({ attachmentKinds: ["photo", "receipt"] });
 
-    await app.tap("Attachment 1, Photo", "Next image");
+    await app.tapControls("Attachment 1, Photo", "Next image");
 
     expect(await screen.findByText("Receipt · 2 of 2")).toBeOnTheScreen();
   });
@@ -137,7 +137,7 @@ describe("in the viewer", () => {
   test("Share hands a JPEG to the share sheet", async () => {
     const app = await launchOnDetail({ attachmentKinds: ["receipt"] });
 
-    await app.tap("Attachment 1, Receipt", "Share");
+    await app.tapControls("Attachment 1, Receipt", "Share");
 
     await waitFor(() =>
       expect(app.sharing.sharedFiles).toMatchObject([
@@ -149,7 +149,7 @@ describe("in the viewer", () => {
   test("Delete image removes the file and shows the remaining image", async () => {
     const app = await launchOnDetail({ attachmentKinds: ["photo", "receipt"] });
 
-    await app.tap("Attachment 2, Receipt", "Delete image", "Delete");
+    await app.tapControls("Attachment 2, Receipt", "Delete image", "Delete");
 
     expect(await screen.findByText("Photo · 1 of 1")).toBeOnTheScreen();
     expect(await app.listAttachmentFiles()).toHaveLength(1);
@@ -169,11 +169,11 @@ test("an image that fails to load shows a placeholder", async () => {
 test("a PDF is attached under its name and opens in the system's viewer", async () => {
   const app = await launchOnForm();
   app.documentPicker.setNextFile("Invoice 7.pdf", "%PDF-1.7 content");
-  await app.fill({ Name: "Lamp" });
+  await app.fillFields({ Name: "Lamp" });
   await addAttachments(app, "File", "Receipt");
   await saveAndGetAttachments(app);
 
-  await app.tap("Attachment 1, Receipt, Invoice 7.pdf", "Open");
+  await app.tapControls("Attachment 1, Receipt, Invoice 7.pdf", "Open");
 
   await waitFor(() =>
     expect(app.sharing.openedFiles).toMatchObject([

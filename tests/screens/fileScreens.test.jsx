@@ -10,7 +10,7 @@ import {
 
 async function pickFile(app, controlName, content) {
   app.documentPicker.setNextFile("picked-file", content);
-  await app.tap(controlName);
+  await app.tapControls(controlName);
 }
 
 async function readSharedText(app) {
@@ -25,12 +25,12 @@ describe("restore", () => {
 
   test("says what each choice would do, and ends with a summary", async () => {
     const app = await launchWithItems({ name: "Kettle" });
-    await app.tap("Settings");
+    await app.tapControls("Settings");
 
     await pickFile(app, "Restore from backup", backupJson);
     await screen.findByText("Adds 1 item and 1 attachment. Nothing is deleted.");
     expect(screen.getByText(/^Removes the 1 item on this phone/)).toBeOnTheScreen();
-    await app.tap("Merge");
+    await app.tapControls("Merge");
 
     expect(await screen.findByText("1 item and 1 attachment restored.")).toBeOnTheScreen();
     expect(await app.listStoredItems()).toHaveLength(2);
@@ -41,7 +41,7 @@ describe("restore", () => {
     const items = [buildItemRecord({ warrantyExpiry: "2030-01-01" })];
 
     await pickFile(app, "Restore from backup", JSON.stringify(buildBackup({ items })));
-    await app.tap("Merge");
+    await app.tapControls("Merge");
 
     await waitFor(() => expect(app.notifications.listScheduled()).toHaveLength(1));
   });
@@ -51,7 +51,7 @@ describe("restore", () => {
     await pickFile(app, "Restore from backup", backupJson);
     await findControl("Merge");
 
-    await app.tap("Back");
+    await app.tapControls("Back");
 
     await waitFor(() => expect([...app.fileSystem.files.keys()]).toEqual([]));
   });
@@ -72,12 +72,12 @@ describe("restore", () => {
     await pickFile(app, "Restore from backup", backupJson);
     await findControl("Merge");
     jest
-      .spyOn(app.connection, "runMany")
+      .spyOn(app.connection, "runStatementBatch")
       .mockRejectedValueOnce(new Error("database or disk is full"));
 
-    await app.tap("Merge");
+    await app.tapControls("Merge");
     await screen.findByText("Not enough storage");
-    await app.tap("Try again", "Merge", "Show items");
+    await app.tapControls("Try again", "Merge", "Show items");
 
     expect(await app.listAttachmentFiles()).toHaveLength(1);
   });
@@ -89,9 +89,9 @@ describe("import", () => {
     await pickFile(app, "Import spreadsheet", "Name,Bought\nKettle,03/04/2025");
     expect(await screen.findByRole("button", { name: "Answer the question above" })).toBeDisabled();
 
-    await app.tap("Day first");
+    await app.tapControls("Day first");
     await screen.findByText("Apr 3, 2025");
-    await app.tap("Import 1 item");
+    await app.tapControls("Import 1 item");
 
     await screen.findByText("Import complete");
     expect(await app.listStoredItems()).toMatchObject([{ purchaseDate: "2025-04-03" }]);
@@ -102,7 +102,7 @@ describe("import", () => {
     await pickFile(app, "Import spreadsheet", "Kettle,K-100\nToaster,T-200");
 
     await app.toggleSwitch("First row holds column names");
-    await app.tap(/^Column 1/, "Name", /^Column 2/, "Model number", "Import 2 items");
+    await app.tapControls(/^Column 1/, "Name", /^Column 2/, "Model number", "Import 2 items");
 
     await screen.findByText("Import complete");
     expect(await app.listStoredItems()).toMatchObject([
@@ -115,7 +115,7 @@ describe("import", () => {
     const app = await launchApp();
     await pickFile(app, "Import spreadsheet", "Name,Cost\nKettle,a gift");
 
-    await app.tap("Import 1 item");
+    await app.tapControls("Import 1 item");
 
     await screen.findByText("Import complete");
     expect(screen.getByText(/^Row 2, Cost: "a gift" goes to Notes/)).toBeOnTheScreen();
@@ -128,9 +128,9 @@ describe("report", () => {
     for (let index = 0; index < 25; index += 1)
       await app.addItem({ storageLocation: "Garage", priceMinor: 1000 });
     await app.addItem({ name: "Kettle", storageLocation: "Kitchen", priceMinor: 1000 });
-    await app.launch();
+    await app.launchApp();
 
-    await app.tap(
+    await app.tapControls(
       "Filters",
       "Storage location",
       "Garage",
@@ -150,9 +150,9 @@ describe("report", () => {
   test("the buyer's sheet shows the price only when it is turned on", async () => {
     const app = await launchOnDetail({ priceMinor: 1999, storageLocation: "Safe" });
 
-    await app.tap("Item menu", "Buyer's sheet");
+    await app.tapControls("Item menu", "Buyer's sheet");
     await app.toggleSwitch("Price");
-    await app.tap("Create PDF");
+    await app.tapControls("Create PDF");
 
     const reportHtml = await readSharedText(app);
     expect(reportHtml).toContain("$19.99");

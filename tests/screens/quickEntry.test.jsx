@@ -11,27 +11,31 @@ import {
 
 test("the second item of a series takes at most 12 taps", async () => {
   const app = await launchOnForm();
-  await app.fill({ Name: "Drill", "Purchased at": "Hardware shop", "Storage location": "Garage" });
-  await app.tap("Category", "Tools", "Currency, USD", /^EUR/);
+  await app.fillFields({
+    Name: "Drill",
+    "Purchased at": "Hardware shop",
+    "Storage location": "Garage",
+  });
+  await app.tapControls("Category", "Tools", "Currency, USD", /^EUR/);
   await app.pickDate("Purchase date", "2026-12-24");
   const initialTapCount = app.getTapCount();
 
-  await app.tap("Save and add another");
+  await app.tapControls("Save and add another");
   await waitFor(async () => expect(await findField("Name")).toHaveDisplayValue(""));
   expect(await findField("Name")).toHaveProp("autoFocus", true);
-  await app.fill({ Name: "Jigsaw" });
+  await app.fillFields({ Name: "Jigsaw" });
   await app.tapNextKey("Name");
-  await app.fill({ Brand: "Makita" });
+  await app.fillFields({ Brand: "Makita" });
   await app.tapNextKey("Brand");
-  await app.fill({ Model: "DJV182" });
-  await app.tap("Scan serial number");
+  await app.fillFields({ Model: "DJV182" });
+  await app.tapControls("Scan serial number");
   await app.scanCodes({ type: "code128", data: "0284417Y" });
-  await app.tap("Use 0284417Y");
+  await app.tapControls("Use 0284417Y");
   await app.tapField("Price");
-  await app.fill({ Price: "189" });
-  await app.tap("2 years", "Camera");
+  await app.fillFields({ Price: "189" });
+  await app.tapControls("2 years", "Camera");
   await screen.findByText("What does this show?");
-  await app.tap("Photo", "Save");
+  await app.tapControls("Photo", "Save");
   await findControl("Edit");
 
   expect(app.getTapCount() - initialTapCount).toBeLessThanOrEqual(12);
@@ -55,8 +59,8 @@ test("a serial is spelled out within 3 taps of launch", async () => {
   const app = await launchWithItems({ name: "Boiler", serial: "B0O" }, { name: "Kettle" });
 
   await app.tapField("Search items");
-  await app.fill({ "Search items": "boiler" });
-  await app.tap("Boiler", "Read out serial number B0O");
+  await app.fillFields({ "Search items": "boiler" });
+  await app.tapControls("Boiler", "Read out serial number B0O");
 
   expect(await screen.findByLabelText("Bravo, zero, Oscar")).toBeOnTheScreen();
   expect(app.getTapCount()).toBeLessThanOrEqual(3);
@@ -76,7 +80,7 @@ test("the Next key focuses the following field", async () => {
 test("a chosen warranty length follows the purchase date", async () => {
   const app = await launchOnForm();
 
-  await app.tap("2 years");
+  await app.tapControls("2 years");
   await app.pickDate("Purchase date", "2024-02-29");
 
   expect(await findControl("Warranty expiry, Feb 28, 2026")).toBeOnTheScreen();
@@ -84,10 +88,10 @@ test("a chosen warranty length follows the purchase date", async () => {
 
 test("a picked expiry date no longer follows the purchase date", async () => {
   const app = await launchOnForm();
-  await app.tap("2 years");
+  await app.tapControls("2 years");
 
   await app.pickDate(/^Warranty expiry/, "2030-05-05");
-  await app.tap("Today");
+  await app.tapControls("Today");
 
   expect(await findControl("Warranty expiry, May 5, 2030")).toBeOnTheScreen();
 });
@@ -95,7 +99,7 @@ test("a picked expiry date no longer follows the purchase date", async () => {
 test("Lifetime replaces the expiry date", async () => {
   const app = await launchOnDetail({ warrantyExpiry: "2030-01-01" });
 
-  await app.tap("Edit", "Lifetime", "Save");
+  await app.tapControls("Edit", "Lifetime", "Save");
 
   await screen.findByText("Does not expire");
   expect(await app.listStoredItems()).toMatchObject([
@@ -109,11 +113,11 @@ test.each([
   ["Storage location", "storageLocation"],
 ])("%s suggests the owner's own values", async (label, field) => {
   const app = await launchWithItems({ [field]: "Großmarkt" }, { [field]: "Other" });
-  await app.tap("Add");
+  await app.tapControls("Add");
 
   await app.tapField(label);
-  await app.fill({ [label]: "gross" });
-  await app.tap("Großmarkt");
+  await app.fillFields({ [label]: "gross" });
+  await app.tapControls("Großmarkt");
 
   expect(await findField(label)).toHaveDisplayValue("Großmarkt");
 });
@@ -121,10 +125,10 @@ test.each([
 test("a barcode from the collection fills the empty fields offline", async () => {
   const app = await createTestApp({ network: { isConnected: async () => false } });
   await app.addItem({ name: "Tissues", brand: "Acme", model: "T2", barcode: "036000291452" });
-  await app.launch();
+  await app.launchApp();
 
-  await app.tap("Add");
-  await app.fill({ Name: "Spare box", Barcode: "0036000291452" });
+  await app.tapControls("Add");
+  await app.fillFields({ Name: "Spare box", Barcode: "0036000291452" });
 
   await screen.findByText("Filled in from your Tissues");
   expect(await findField("Model")).toHaveDisplayValue("T2");
@@ -141,7 +145,7 @@ describe("Duplicate", () => {
 
   async function saveDuplicate(receiptChoice) {
     const app = await launchOnDetail(fields);
-    await app.tap("Item menu", "Duplicate", receiptChoice, "Save");
+    await app.tapControls("Item menu", "Duplicate", receiptChoice, "Save");
     await waitFor(async () => expect(await app.listStoredItems()).toHaveLength(2));
     return { app, copy: (await app.listStoredItems())[1] };
   }

@@ -19,12 +19,12 @@ test.each(["Name", "Brand", "Serial number", "Price", "Notes"])(
   "typing in %s re-renders only that field",
   async (label) => {
     const app = await launchOnForm();
-    await app.fill({ [label]: "1" });
+    await app.fillFields({ [label]: "1" });
     const getFieldProps = () => getComponentProps("TextField", (props) => props.label);
 
-    expect(await listRerenderedLabels(getFieldProps, () => app.fill({ [label]: "12" }))).toEqual([
-      label,
-    ]);
+    expect(
+      await listRerenderedLabels(getFieldProps, () => app.fillFields({ [label]: "12" })),
+    ).toEqual([label]);
   },
 );
 
@@ -33,5 +33,5 @@ test("selecting a row re-renders only that row", async () => {
   await emitEvent(await findControl("Kettle"), "longPress");
   const getRowProps = () => getComponentProps("ItemSummary", (props) => props.item.name);
 
-  expect(await listRerenderedLabels(getRowProps, () => app.tap("Lamp"))).toEqual(["Lamp"]);
+  expect(await listRerenderedLabels(getRowProps, () => app.tapControls("Lamp"))).toEqual(["Lamp"]);
 });

@@ -11,7 +11,7 @@ import { snapshotCollection } from "../support/collectionSnapshot";
 import { createTestServices } from "../support/createTestServices";
 import { importSpreadsheet } from "../support/spreadsheetFiles";
 
-const CONNECTION_METHODS = ["executeScript", "run", "runMany", "getAll"];
+const CONNECTION_METHODS = ["executeScript", "runStatement", "runStatementBatch", "getAllRows"];
 const FILE_METHODS = [
   "getFileSize",
   "readBase64",
@@ -59,8 +59,8 @@ const OPERATIONS = {
   backup: ({ backupService }, job) => backupService.createBackup(job),
 };
 
-/** Calls `interrupt` before the call numbered `stepNumber`, and awaits what it returns. */
-async function prepareServices(stepNumber, interrupt) {
+/** Calls `interruptStep` before the call numbered `stepNumber`, and awaits what it returns. */
+async function prepareServices(stepNumber, interruptStep) {
   const services = await createTestServices({ clock: { getNow: () => new Date(LATER) } });
   await restoreBackup(services, STORED_SECTIONS);
   let stepCount = 0;
@@ -72,7 +72,7 @@ async function prepareServices(stepNumber, interrupt) {
       const realMethod = adapter[methodName];
       adapter[methodName] = async (...args) => {
         stepCount += 1;
-        if (stepCount === stepNumber) await interrupt();
+        if (stepCount === stepNumber) await interruptStep();
         return realMethod(...args);
       };
     }

@@ -1,8 +1,9 @@
 import * as fc from "fast-check";
 import { ITEM_SORT_LABELS } from "@/constants/item";
 import { getWarrantyState } from "@/utils/warranty";
+import { buildListQuery } from "../../dev/node/buildListQuery";
 import { seedGeneratedItems } from "../../dev/sampleData/seedGeneratedItems";
-import { buildListQuery, createTestServices, TODAY } from "../support/createTestServices";
+import { createTestServices, TODAY } from "../support/createTestServices";
 
 let services;
 
@@ -18,7 +19,7 @@ async function listAllItems(query) {
   const items = [];
   let cursor = null;
   do {
-    const page = await services.itemListService.getItemPage(buildListQuery(query), cursor);
+    const page = await services.itemListService.getItemPage(buildListQuery(TODAY, query), cursor);
     items.push(...page.items);
     cursor = page.nextCursor;
   } while (cursor);
@@ -30,7 +31,7 @@ async function listNames(query) {
 }
 
 async function getSummary(query) {
-  return (await services.itemListService.getItemPage(buildListQuery(query))).summary;
+  return (await services.itemListService.getItemPage(buildListQuery(TODAY, query))).summary;
 }
 
 describe("search", () => {

@@ -46,7 +46,7 @@ test("the reminder table holds the notification's id", async () => {
 
   const [notificationId] = await services.notifications.listScheduledIds();
   expect(
-    await services.connection.getAll("SELECT item_id, notification_id FROM reminders"),
+    await services.connection.getAllRows("SELECT item_id, notification_id FROM reminders"),
   ).toEqual([{ item_id: id, notification_id: notificationId }]);
 });
 
@@ -128,7 +128,7 @@ test("a reminder that the system is delivering late is not cancelled", async () 
 
 test("the item is saved when scheduling fails, and the next run schedules it", async () => {
   jest
-    .spyOn(services.notifications, "schedule")
+    .spyOn(services.notifications, "scheduleNotification")
     .mockRejectedValueOnce(new Error("Injected failure"));
 
   expect(await services.addItem({ warrantyExpiry: "2028-01-01" })).not.toBeNull();

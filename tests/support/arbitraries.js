@@ -1,7 +1,7 @@
 import * as fc from "fast-check";
 import { ATTACHMENT_KIND_LABELS, OWNERSHIP_STATUS_LABELS } from "@/constants/item";
 
-const HOSTILE_FRAGMENTS = [
+const SPECIAL_FRAGMENTS = [
   '"',
   "\\",
   ",",
@@ -22,7 +22,7 @@ const HOSTILE_FRAGMENTS = [
 ];
 
 const textArbitrary = fc.string({
-  unit: fc.constantFrom(...HOSTILE_FRAGMENTS),
+  unit: fc.constantFrom(...SPECIAL_FRAGMENTS),
   minLength: 1,
   maxLength: 10,
 });

@@ -1,6 +1,5 @@
 import { v4 as createUuid } from "uuid";
 import { ATTACHMENT_DIRECTORY } from "@/constants/files";
-import { EMPTY_FILTERS } from "@/constants/item";
 import { startServices } from "@/services/startServices";
 import { createFakePlatform } from "../../dev/fakes/createFakePlatform";
 import { openNodeConnection } from "../../dev/node/openNodeConnection";
@@ -65,14 +64,4 @@ export async function createTestServices(overrides) {
 
 export function buildItem(fields = {}) {
   return { id: createUuid(), name: "Cordless drill", currency: "USD", ...fields };
-}
-
-export function buildListQuery({ filters, ...query } = {}) {
-  return {
-    searchText: "",
-    sort: "name",
-    today: TODAY,
-    filters: { ...EMPTY_FILTERS, ...filters },
-    ...query,
-  };
 }

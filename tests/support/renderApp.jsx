@@ -33,7 +33,7 @@ export function waitUntilAbsent(text) {
 }
 
 /**
- * Returns the test services plus a user's actions. Seed through the services, then call `launch`.
+ * Returns the test services plus a user's actions. Seed through the services, then call `launchApp`.
  * `getTapCount` counts every tap, including the keyboard's Next key.
  */
 export async function createTestApp(overrides) {
@@ -43,7 +43,7 @@ export async function createTestApp(overrides) {
   let tapCount = 0;
   let view = null;
 
-  async function tap(...names) {
+  async function tapControls(...names) {
     for (const name of names) {
       tapCount += 1;
       await emitEvent(await findControl(name), "press");
@@ -52,18 +52,18 @@ export async function createTestApp(overrides) {
 
   return {
     ...services,
-    tap,
+    tapControls,
     getTapCount: () => tapCount,
 
     /** A second call is a relaunch after the app was killed: only what was stored survives. */
-    async launch() {
+    async launchApp() {
       view?.unmount();
       resetStores();
       view = render(<App platform={{ ...services.platform }} />);
       await screen.findAllByRole("heading");
     },
 
-    async fill(textsByLabel) {
+    async fillFields(textsByLabel) {
       for (const [label, text] of Object.entries(textsByLabel)) {
         await emitEvent(await findField(label), "changeText", text);
       }
@@ -87,10 +87,10 @@ export async function createTestApp(overrides) {
 
     async pickDate(controlName, calendarDate) {
       datePicker.setNextDate(calendarDate);
-      await tap(controlName);
+      await tapControls(controlName);
       if (datePicker.openDialog) return;
       await emitEvent(await screen.findByTestId("calendar"), "pick");
-      await tap("Done");
+      await tapControls("Done");
     },
 
     async scanCodes(...codes) {
@@ -102,7 +102,7 @@ export async function createTestApp(overrides) {
 
     async listStoredItems() {
       const { getItemById } = services.itemService;
-      const rows = await services.connection.getAll("SELECT id FROM items ORDER BY rowid");
+      const rows = await services.connection.getAllRows("SELECT id FROM items ORDER BY rowid");
       return Promise.all(rows.map(({ id }) => getItemById(id)));
     },
   };
@@ -110,7 +110,7 @@ export async function createTestApp(overrides) {
 
 export async function launchApp(overrides) {
   const app = await createTestApp(overrides);
-  await app.launch();
+  await app.launchApp();
   return app;
 }
 
@@ -118,21 +118,21 @@ export async function launchApp(overrides) {
 export async function launchOnDetail(fields, overrides) {
   const app = await createTestApp(overrides);
   const item = await app.addItem(fields);
-  await app.launch();
-  await app.tap(item.name);
+  await app.launchApp();
+  await app.tapControls(item.name);
   await findControl("Edit");
   return { ...app, item };
 }
 
 export async function launchOnForm(overrides) {
   const app = await launchApp(overrides);
-  await app.tap("Add manually");
+  await app.tapControls("Add manually");
   return app;
 }
 
 export async function launchWithItems(...fieldSets) {
   const app = await createTestApp();
   for (const fields of fieldSets) await app.addItem(fields);
-  await app.launch();
+  await app.launchApp();
   return app;
 }

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { Touchable } from "@/components/button/Touchable";
-import { SPACING } from "@/constants/theme";
+import { ROW_LAYOUT, SPACING } from "@/constants/theme";
 import { AppText, SecondaryText } from "./AppText";
 import { Icon } from "./Icon";
 
@@ -44,14 +44,7 @@ export function MenuRow({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACING.md,
-    minHeight: 54,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-  },
+  row: ROW_LAYOUT,
   content: { flex: 1 },
   heading: {
     flexDirection: "row",

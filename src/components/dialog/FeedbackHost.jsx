@@ -12,28 +12,28 @@ import { DialogFrame } from "./DialogFrame";
 const SNACKBAR_DURATION_MS = 2500;
 const BOTTOM_BAR_HEIGHT = 68;
 
-function MessageDialog({ title, message, actions, close }) {
+function MessageDialog({ title, message, actions, closeDialog }) {
   // The keyboard would cover the actions.
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
-    <DialogFrame title={title} onDismiss={() => close()}>
+    <DialogFrame title={title} onDismiss={() => closeDialog()}>
       <AppText color="onSurfaceVariant">{message}</AppText>
       <View style={styles.actions}>
         {actions.map(({ label, value, variant = "text" }) => (
-          <Button key={label} label={label} variant={variant} onPress={() => close(value)} />
+          <Button key={label} label={label} variant={variant} onPress={() => closeDialog(value)} />
         ))}
       </View>
     </DialogFrame>
   );
 }
 
-function JobDialog({ title, progress, cancel }) {
+function JobDialog({ title, progress, cancelJob }) {
   return (
     <DialogFrame title={title}>
       <ProgressBar label={title} fraction={progress.fraction} />
       <AppText color="onSurfaceVariant">{progress.label}</AppText>
-      <Button label="Cancel" variant="text" onPress={cancel} />
+      <Button label="Cancel" variant="text" onPress={cancelJob} />
     </DialogFrame>
   );
 }

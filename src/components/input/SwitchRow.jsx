@@ -1,7 +1,7 @@
 import { StyleSheet, Switch, View } from "react-native";
 import { useTheme } from "react-native-paper";
 import { AppText, SecondaryText } from "@/components/common/AppText";
-import { SPACING } from "@/constants/theme";
+import { ROW_LAYOUT, SPACING } from "@/constants/theme";
 
 export function SwitchRow({ label, description, value, onChange }) {
   const { colors } = useTheme();
@@ -25,13 +25,6 @@ export function SwitchRow({ label, description, value, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACING.md,
-    minHeight: 54,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-  },
+  row: ROW_LAYOUT,
   text: { flex: 1 },
 });

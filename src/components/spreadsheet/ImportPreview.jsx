@@ -50,7 +50,7 @@ function EntryPreview({ entry }) {
 }
 
 function describeFile(name, { entries, nonItemRowCount }) {
-  const skippedText = ` Left out: ${formatCount(nonItemRowCount, "row")} of totals, headers or folders.`;
+  const skippedText = ` Left out: ${formatCount(nonItemRowCount, "row")} of titles, totals or folders.`;
   return `${formatCount(entries.length, "item")} found in ${name}.${nonItemRowCount > 0 ? skippedText : ""}`;
 }
 

@@ -4,9 +4,10 @@ import { showErrorDialog } from "@/hooks/store/useFeedbackStore";
 export function createQueryClient() {
   return new QueryClient({
     // The default network mode would pause these local calls while the phone is offline.
+    // Small results stay cached for good; the queries with large ones set their own `gcTime`.
     defaultOptions: {
-      queries: { networkMode: "always", retry: false, staleTime: Infinity },
-      mutations: { networkMode: "always" },
+      queries: { networkMode: "always", retry: false, staleTime: Infinity, gcTime: Infinity },
+      mutations: { networkMode: "always", gcTime: 0 },
     },
     mutationCache: new MutationCache({
       onError(error, _variables, _context, mutation) {

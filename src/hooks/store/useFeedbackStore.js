@@ -9,13 +9,13 @@ export const useFeedbackStore = create(() => ({ dialog: null, snackbarText: null
  * An action is `{ label, value, variant }`, where `variant` is a Button variant.
  */
 export function showDialog({ title, message, actions = [{ label: "OK", variant: "filled" }] }) {
-  useFeedbackStore.getState().dialog?.close();
+  useFeedbackStore.getState().dialog?.closeDialog();
   return new Promise((resolve) => {
-    const close = (value) => {
+    const closeDialog = (value) => {
       useFeedbackStore.setState({ dialog: null });
       resolve(value);
     };
-    useFeedbackStore.setState({ dialog: { title, message, actions, close } });
+    useFeedbackStore.setState({ dialog: { title, message, actions, closeDialog } });
   });
 }
 

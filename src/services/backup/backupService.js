@@ -102,7 +102,7 @@ export function createBackupService(dependencies) {
 
   /** Holds the database's queue throughout, so that no edit lands in the middle of the file. */
   function createBackup(job) {
-    return database.read((connection) => writeBackupFile(connection, createCheckpoint(job)));
+    return database.runRead((connection) => writeBackupFile(connection, createCheckpoint(job)));
   }
 
   function shareBackup({ uri }) {
@@ -111,7 +111,7 @@ export function createBackupService(dependencies) {
 
   /** `isOverdue` is set once a change, and any dismissal of the prompt, is 30 days old. */
   async function getBackupStatus({ lastBackupAt, backupPromptDismissedAt, today }) {
-    const { changedCount, firstChangeAt } = await database.read((connection) =>
+    const { changedCount, firstChangeAt } = await database.runRead((connection) =>
       itemRepository.summarizeChangesSince(connection, lastBackupAt ?? ""),
     );
     const isOld = (timestamp) =>

@@ -82,7 +82,7 @@ export function createRestoreService(dependencies) {
 
   /** Returns what "Replace all" would remove, and what "Merge" would change. */
   async function previewRestore(backup) {
-    const stored = await database.read(loadStoredRecords);
+    const stored = await database.runRead(loadStoredRecords);
     return {
       storedItemCount: stored.itemVersions.length,
       storedAttachmentCount: stored.attachments.length,
@@ -103,7 +103,7 @@ export function createRestoreService(dependencies) {
       passCheckpoint: createCheckpoint(job),
     };
     const { counts, unusedFilePaths } = await database
-      .write((connection) => writeBackupRows(connection, options))
+      .runTransaction((connection) => writeBackupRows(connection, options))
       .catch(async (error) => {
         await discardBackup(backup);
         throw error;

@@ -3,8 +3,8 @@ import { addCalendarMonths } from "@/utils/calendarDate";
 import { truncateText } from "@/utils/text";
 import { calendarDateSchema } from "@/validation/commonSchemas";
 import { itemEntrySchema } from "@/validation/itemSchema";
+import { unescapeText } from "./cellEscaping";
 import { parseCell } from "./cellParsers";
-import { unguardText } from "./formulaGuard";
 
 const COLUMN_SEPARATORS = { notes: "\n", storageLocation: " / " };
 
@@ -16,7 +16,7 @@ function readCells(cells, columns) {
   const row = { values: {}, sources: {}, extraLines: [], rejections: [] };
   cells.forEach((rawCell, index) => {
     if (rawCell === "") return;
-    const cell = unguardText(rawCell);
+    const cell = unescapeText(rawCell);
     const column = columns[index];
     const source = { header: column.header, cell };
     const cellValues = column.field ? parseCell(cell, column) : { extraText: cell };
@@ -96,6 +96,8 @@ export function convertRow(cells, { columns, defaultCurrency, keepsExtraColumns 
     header,
     message: `"${truncateText(cell, 40)}" goes to Notes. ${reason}`,
   }));
+  if (!row.sources.name)
+    problems.push({ message: `The row has no name, so it is named "${entry.name}"` });
   const notes = [
     row.values.notes,
     ...row.rejections.map(({ header, cell }) => `${header}: ${cell}`),

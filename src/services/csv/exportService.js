@@ -6,7 +6,7 @@ import * as itemListRepository from "@/repositories/itemListRepository";
 import * as itemRepository from "@/repositories/itemRepository";
 import { createCheckpoint, processInBatches } from "@/utils/jobControl";
 import { formatPriceDigits } from "@/utils/money";
-import { guardIdentifier, guardText } from "./formulaGuard";
+import { escapeIdentifier, escapeText } from "./cellEscaping";
 
 // Excel reads a CSV file as UTF-8 only when it starts with a byte-order mark.
 const BYTE_ORDER_MARK = "\ufeff";
@@ -29,7 +29,7 @@ function toCells(item, decimalSeparator) {
   };
   return EXPORTED_FIELDS.map((field) => {
     const text = String(values[field] ?? "");
-    return IDENTIFIER_FIELDS.includes(field) ? guardIdentifier(text) : guardText(text);
+    return IDENTIFIER_FIELDS.includes(field) ? escapeIdentifier(text) : escapeText(text);
   });
 }
 
@@ -59,7 +59,7 @@ export function createExportService({ database, sharing, clock, locale, storageS
   function createSpreadsheet(selectedIds, job) {
     const fileName = `items-${lightFormat(clock.getNow(), "yyyyMMdd-HHmm")}.csv`;
     const passCheckpoint = createCheckpoint(job);
-    return database.read(async (connection) => {
+    return database.runRead(async (connection) => {
       const itemIds = selectedIds ?? (await itemRepository.listItemIds(connection));
       return storageService.createTextFile(fileName, (writeText) =>
         writeRows(connection, { itemIds, writeText, passCheckpoint }),

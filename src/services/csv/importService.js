@@ -101,7 +101,7 @@ export function createImportService({
   /** Adds the plan's entries in one transaction. An item whose id is stored stays unchanged. */
   async function applyImport({ entries }, job) {
     const options = { now: clock.getNow().toISOString(), passCheckpoint: createCheckpoint(job) };
-    const counts = await database.write((connection) =>
+    const counts = await database.runTransaction((connection) =>
       insertEntries(connection, entries, options),
     );
     await reminderService.reconcileReminders();

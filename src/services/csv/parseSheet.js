@@ -16,18 +16,29 @@ function countFilledCells(cells) {
   return cells.filter((cell) => cell.trim() !== "").length;
 }
 
-/** The header is the first row with the most known headers, or else with the most filled cells. */
+function listHeaderCandidates(text, delimiter) {
+  const rows = parseLeadingRows(text, delimiter, HEADER_SEARCH_ROW_COUNT).data;
+  const filledCounts = rows.map(countFilledCells);
+  return rows.map((cells, rowIndex) => {
+    const earlierCounts = filledCounts.slice(0, rowIndex).filter(Boolean);
+    const knownCount = countKnownHeaders(cells.slice(0, MAX_SPREADSHEET_COLUMNS));
+    // One known word below rows that are as wide is an item's value, such as the location "Store".
+    const isAmongData = earlierCounts.some((count) => count >= Math.max(2, filledCounts[rowIndex]));
+    return {
+      delimiter,
+      rowIndex,
+      knownCount: knownCount === 1 && isAmongData ? 0 : knownCount,
+      filledCount: filledCounts[rowIndex],
+      titleRowCount: earlierCounts.length,
+    };
+  });
+}
+
+/** The header is the row with the most known headers, or else the first with two filled cells. */
 function findHeader(text) {
-  const candidates = DELIMITERS.flatMap((delimiter) =>
-    parseLeadingRows(text, delimiter, HEADER_SEARCH_ROW_COUNT).data.map((cells, rowIndex) => {
-      const leadingCells = cells.slice(0, MAX_SPREADSHEET_COLUMNS);
-      const knownCount = countKnownHeaders(leadingCells);
-      return { delimiter, rowIndex, knownCount, filledCount: countFilledCells(leadingCells) };
-    }),
-  );
-  const hasKnownHeader = candidates.some(({ knownCount }) => knownCount > 0);
+  const candidates = DELIMITERS.flatMap((delimiter) => listHeaderCandidates(text, delimiter));
   const getScore = ({ knownCount, filledCount }) =>
-    hasKnownHeader ? knownCount : Math.min(filledCount, 2);
+    knownCount > 0 ? 2 + knownCount + knownCount / filledCount : Math.min(filledCount, 2);
   return candidates.sort(
     (first, second) => getScore(second) - getScore(first) || first.rowIndex - second.rowIndex,
   )[0];
@@ -66,7 +77,7 @@ async function parseRows(text, { delimiter, rowIndex: firstRowIndex }, passCheck
   return rows;
 }
 
-/** Returns `{ rows, columnCount, hasKnownHeaders }`. The first row is the likeliest header. */
+/** Returns `{ rows, columnCount, titleRowCount, hasKnownHeaders }`. The first row is the header. */
 export async function parseSheet(fileText, passCheckpoint) {
   const text = fileText.replace(/\r\n?/g, "\n").replaceAll("\ufeff", "");
   if (!/[^\s,;"]/.test(text)) throw new InvalidSpreadsheetError("empty");
@@ -76,6 +87,7 @@ export async function parseSheet(fileText, passCheckpoint) {
   return {
     rows,
     columnCount: rows.reduce((count, { cells }) => Math.max(count, cells.length), 0),
+    titleRowCount: header.titleRowCount,
     hasKnownHeaders: header.knownCount > 0,
   };
 }

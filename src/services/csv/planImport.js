@@ -9,6 +9,7 @@ const ROW_ID_NAMESPACE = "6f1d3c0e-5a57-4c0b-9d3e-8b7a2f4e9c11";
 
 const TOTAL_LABEL =
   /^(?:(?:grand |sub-? ?)?totals?(?: (?:cost|value|price|amount|claim))?|sum|summe|gesamt):?$/i;
+const RULER_CELL = /^(?:[-=_*`]{3,})?$/;
 const ITEM_ONLY_FIELDS = ["id", "brand", "model", "serial", "purchaseDate"];
 
 /** Cells that mark a row as a folder or a location in Sortly's and Homebox's exports, by header. */
@@ -17,7 +18,7 @@ const CONTAINER_MARKERS = new Map([
   ["url", /^\/location\/|^https?:\/\/[^/]+\/location\//],
 ]);
 
-/** Returns a predicate for the rows that are not items: totals, containers and repeated headers. */
+/** Returns a predicate for the rows that are not items: totals, rulers, containers, headers. */
 function createNonItemPredicate(columns) {
   const itemOnlyColumns = columns.filter(({ field }) => ITEM_ONLY_FIELDS.includes(field));
   const markerColumns = columns
@@ -30,6 +31,7 @@ function createNonItemPredicate(columns) {
 
   return (cells) =>
     isTotalRow(cells) ||
+    cells.every((cell) => RULER_CELL.test(cell)) ||
     markerColumns.some(({ index, pattern }) => pattern.test(cells[index] ?? "")) ||
     (cells.length > 1 && cells.every((cell, index) => cell === columns[index].header));
 }
@@ -100,7 +102,7 @@ export async function planImport(sheet, choices, { locale, defaultCurrency, pass
     entries,
     problems,
     questions: columns.map(({ question }) => question).filter(Boolean),
-    nonItemRowCount: dataRows.length - rows.length,
+    nonItemRowCount: sheet.titleRowCount + dataRows.length - rows.length,
   };
 }
 

@@ -1,8 +1,8 @@
 import { PDF_MIME_TYPE } from "@/constants/files";
-import { EMPTY_FILTERS } from "@/constants/item";
 import { A4_PAGE, LETTER_PAGE, LETTER_REGIONS } from "@/constants/report";
 import * as attachmentRepository from "@/repositories/attachmentRepository";
 import * as itemListRepository from "@/repositories/itemListRepository";
+import * as itemRepository from "@/repositories/itemRepository";
 import { formatCalendarDate, toCalendarDate } from "@/utils/calendarDate";
 import { createCheckpoint, processInBatches } from "@/utils/jobControl";
 import { formatMoney } from "@/utils/money";
@@ -26,10 +26,10 @@ async function loadItemsWithAttachments(connection, itemIds) {
 
 export function createReportService(dependencies) {
   const { database, fileSystem, imageProcessor, printing, sharing, clock, locale } = dependencies;
-  const { storageService, itemListService } = dependencies;
+  const { storageService } = dependencies;
 
   const loadItems = (itemIds) =>
-    database.read((connection) => loadItemsWithAttachments(connection, itemIds));
+    database.runRead((connection) => loadItemsWithAttachments(connection, itemIds));
 
   /** iOS cannot load local files into printed HTML, so images are inlined. */
   async function encodeImage({ filePath }, jpegOptions) {
@@ -115,8 +115,7 @@ export function createReportService(dependencies) {
       formatDate: (calendarDate) => formatCalendarDate(calendarDate, locale.languageTag),
       formatPrice: (priceMinor, currency) => formatMoney(priceMinor, currency, locale.languageTag),
     };
-    const ownedQuery = { searchText: "", filters: EMPTY_FILTERS, sort: "name", today };
-    const itemIds = selectedIds ?? (await itemListService.listMatchingItemIds(ownedQuery));
+    const itemIds = selectedIds ?? (await database.runRead(itemRepository.listOwnedItemIds));
     const plan = await loadPlan(itemIds, options, context.passCheckpoint);
 
     const createdParts = [];

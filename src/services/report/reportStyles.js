@@ -26,7 +26,7 @@ export function buildReportStyles({ width, height, margin }) {
     .groups th:first-child, .groups td:first-child { padding-left: 0; }
     .groups .number { text-align: right; white-space: nowrap; }
     .groups .total td { border-bottom: 0; font-weight: bold; }
-    .signature { margin-top: 44pt; }
+    .signature { margin-top: 44pt; table-layout: fixed; }
     .signature td { padding-right: 24pt; }
     .signature div { border-top: 0.5pt solid #11181c; padding-top: 2pt; }
 

@@ -50,6 +50,10 @@ test.each([
     "wrapped base64",
     stringifyWith({ attachments: [buildAttachmentRecord({ dataBase64: "/9j/\r\n4A==\n" })] }),
   ],
+  [
+    "timestamps with a space and a compact offset",
+    JSON_TEXT.replaceAll(EARLIER, "2026-01-01 01:00:00+0100"),
+  ],
   ["timestamps with an offset", JSON_TEXT.replaceAll(EARLIER, "2026-01-01T01:00:00+01:00")],
 ])("a file with %s gives the same result as the clean file", async (_name, text) => {
   const reference = await createTestServices();

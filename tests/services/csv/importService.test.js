@@ -46,6 +46,7 @@ describe("the same data", () => {
       "a title, empty rows and a total",
       `Inventory, 2024\nName:,Owner\n\n${CLEAN.replace("\nSaw", "\n,,,\nSaw")}\nTotal,,,1388.50`,
     ],
+    ["ruler rows", `${CLEAN.replace("\n", "\n---,---,---,---\n")}\n=====`],
     ["a sep= line", `sep=,\n${CLEAN}`],
     ["a repeated header", CLEAN.replace("\nSaw", "\nName,Serial,Purchase date,Price\nSaw")],
     ["spaces before quoted cells", CLEAN.replaceAll(",", ", ").replace("1299.50", '"1,299.50"')],
@@ -94,6 +95,18 @@ describe("the same data", () => {
       existingItemCount: 2,
     });
   });
+});
+
+test("a value that is also a header word does not hide the rows above it", async () => {
+  const choices = { hasHeaderRow: false, columnFields: ["name", "storageLocation"] };
+
+  expect(await importEntries("Kettle,Kitchen\nLadder,Store\nSaw,Shed", choices)).toHaveLength(3);
+});
+
+test("claim details with header words do not outrank the header", async () => {
+  expect(await importEntries("Name:,Owner,Date:,2026-01-01\nItem,Cost\nSaw,5")).toMatchObject([
+    { name: "Saw", priceMinor: 500 },
+  ]);
 });
 
 test("two identical rows are two items", async () => {
@@ -190,6 +203,7 @@ test("a row that is one cell short is padded", async () => {
 test.each([
   ["notes past 4,000 characters", `Name,Notes\nSaw,${"n".repeat(4001)}`, /all after 4,000 is cut/],
   ["a row without a name", "Name,Price\n,5", /has no name/],
+  ["a row named after its brand", "Name,Brand\n,Bahco", /so it is named "Bahco"/],
   ["more cells than headers", "Name,Price\nSaw,1,299.00", /more cells than the header/],
 ])("%s is flagged", async (_name, content, expectedMessage) => {
   expect((await importSpreadsheet(services, content)).problems).toEqual([

@@ -22,7 +22,7 @@ const IMPORT = ["Settings", pickFile("Import spreadsheet", SPREADSHEET)];
  * Every screen and state, as a scenario followed by steps. A step is the name of a control to tap,
  * or a function of the app driver.
  */
-const SCENES = {
+const SCREEN_STATES = {
   list: ["sample"],
   "list-empty": ["empty"],
   "list-loading": ["loading"],
@@ -136,13 +136,13 @@ const SCENES = {
   "database-error": ["database-error"],
 };
 
-const ANIMATION_SETTLE_MS = 600;
+const ANIMATION_DELAY_MS = 600;
 
-async function openScene(app, sceneName) {
-  const [scenarioName, ...steps] = SCENES[sceneName];
+async function openScreenState(app, stateName) {
+  const [scenarioName, ...steps] = SCREEN_STATES[stateName];
   await app.openScenario(scenarioName);
   for (const step of steps) await (typeof step === "function" ? step(app) : app.tapControls(step));
-  await app.page.waitForTimeout(ANIMATION_SETTLE_MS);
+  await app.page.waitForTimeout(ANIMATION_DELAY_MS);
 }
 
-module.exports = { SCENES, openScene, ANIMATION_SETTLE_MS };
+module.exports = { SCREEN_STATES, openScreenState, ANIMATION_DELAY_MS };
