@@ -15,7 +15,7 @@ const PREVIEW_CSS = `
   [role=dialog] > div { overflow: clip !important; }
   @media (hover: hover) and (min-width: 600px) {
     body { background: #8a979e; }
-    #root { max-width: 390px; max-height: 880px; margin: auto; overflow: hidden; position: relative; }
+    #root { max-width: 390px; margin: auto; overflow: hidden; position: relative; }
   }`;
 
 const LOCAL_SETTINGS_STORAGE = {

@@ -28,12 +28,7 @@ export const FONTS = {
   medium: "Inter_500Medium",
   semibold: "Inter_600SemiBold",
   bold: "Inter_700Bold",
-};
-
-/** The font's contextual ligatures would join characters such as "--" in a serial. */
-export const IDENTIFIER_FONT = {
-  fontFamily: "JetBrainsMono_500Medium",
-  fontVariant: ["no-contextual"],
+  mono: "JetBrainsMono_500Medium",
 };
 
 const LIGHT_TOKENS = {
@@ -105,7 +100,7 @@ const TYPE_SCALE = {
   labelLarge: createFont(FONTS.medium, 16, 22),
   labelMedium: createFont(FONTS.semibold, 12, 16),
   labelSmall: createFont(FONTS.regular, 12, 16),
-  identifier: { ...createFont(IDENTIFIER_FONT.fontFamily, 16, 22, 0.4), ...IDENTIFIER_FONT },
+  identifier: createFont(FONTS.mono, 16, 22, 0.4),
 };
 
 /** Derives every remaining Material role from the tokens, so that no default purple shows. */

@@ -85,7 +85,7 @@ export function PhotoCarousel({ item, onOpen }) {
 
 const styles = StyleSheet.create({
   pager: { width: "100%", aspectRatio: IMAGE_ASPECT_RATIO, flexGrow: 0 },
-  page: { height: "100%", aspectRatio: IMAGE_ASPECT_RATIO, paddingHorizontal: SPACING.lg },
+  page: { aspectRatio: IMAGE_ASPECT_RATIO, paddingHorizontal: SPACING.lg },
   image: { flex: 1, borderRadius: RADII.card },
   indicator: {
     flexDirection: "row",

@@ -1,11 +1,14 @@
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Modal, Portal, useTheme } from "react-native-paper";
 import { AppText } from "@/components/common/AppText";
 import { RADII, SPACING } from "@/constants/theme";
 
+const MAX_HEIGHT_FRACTION = 0.8;
+
 /** Without `onDismiss`, neither the backdrop nor Android's back button closes it. */
 export function DialogFrame({ title, onDismiss, children }) {
   const backgroundColor = useTheme().colors.surface;
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
   return (
     <Portal>
       <Modal
@@ -14,9 +17,10 @@ export function DialogFrame({ title, onDismiss, children }) {
         onDismiss={onDismiss}
         overlayAccessibilityLabel="Close dialog"
         style={styles.overlay}
-        contentContainerStyle={[styles.dialog, { backgroundColor }]}
+        contentContainerStyle={styles.surface}
       >
-        <ScrollView bounces={false}>
+        {/* On iOS, Paper paints its own surface in an outer layer that ignores maximum sizes. */}
+        <ScrollView bounces={false} style={[styles.dialog, { backgroundColor, maxHeight }]}>
           <View role="alertdialog" aria-label={title} style={styles.content}>
             <AppText variant="titleLarge" role="heading">
               {title}
@@ -31,10 +35,11 @@ export function DialogFrame({ title, onDismiss, children }) {
 
 const styles = StyleSheet.create({
   overlay: { padding: SPACING.xl },
+  surface: { borderRadius: RADII.sheet, shadowColor: "transparent" },
   dialog: {
+    flexGrow: 0,
     width: "100%",
     maxWidth: 400,
-    maxHeight: "100%",
     alignSelf: "center",
     borderRadius: RADII.sheet,
   },

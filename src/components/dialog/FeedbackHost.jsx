@@ -47,7 +47,7 @@ function MessageSnackbar({ text }) {
         duration={SNACKBAR_DURATION_MS}
         onDismiss={() => showSnackbar(null)}
         style={styles.snackbar}
-        wrapperStyle={[CONTENT_COLUMN, { bottom: Math.max(keyboardHeight, BOTTOM_BAR_HEIGHT) }]}
+        wrapperStyle={[CONTENT_COLUMN, { bottom: keyboardHeight + BOTTOM_BAR_HEIGHT }]}
       >
         {text}
       </Snackbar>

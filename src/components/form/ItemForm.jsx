@@ -23,8 +23,8 @@ import { PurchaseFields } from "./PurchaseFields";
 import { UnsavedChangesGuard } from "./UnsavedChangesGuard";
 import { WarrantyFields } from "./WarrantyFields";
 
-// Keeps a field's suggestions and error visible above the keyboard too.
-const KEYBOARD_CLEARANCE = 88;
+// Keeps the focused field and its suggestions above the footer, which is above the keyboard.
+const KEYBOARD_CLEARANCE = 150;
 
 function showFirstError(errors) {
   showSnackbar(Object.values(errors)[0].message);
@@ -87,6 +87,7 @@ export function ItemForm({ draft, onSaved, onSavedInSeries, onCancel }) {
             <Button
               label="Save and add another"
               variant="tonal"
+              maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
               disabled={isImporting}
               onPress={() => saveForm(onSavedInSeries)}
             />

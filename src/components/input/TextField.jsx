@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { TextInput, useTheme } from "react-native-paper";
-import { IDENTIFIER_FONT, RADII } from "@/constants/theme";
+import { FONTS, RADII } from "@/constants/theme";
 import { FieldMessage } from "./FieldMessage";
 import { FIELD_LABEL_OFFSET, FIELD_MAX_FONT_SCALE, useFieldHeight } from "./fieldMetrics";
 
@@ -53,7 +53,7 @@ export function TextField({ label, error, warning, accessory, isIdentifier, ...i
 const styles = StyleSheet.create({
   outline: { borderRadius: RADII.input },
   multiline: { minHeight: 104 },
-  identifier: IDENTIFIER_FONT,
+  identifier: { fontFamily: FONTS.mono },
   accessory: {
     position: "absolute",
     top: FIELD_LABEL_OFFSET,
