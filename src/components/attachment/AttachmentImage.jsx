@@ -16,12 +16,7 @@ export function AttachmentImage({ filePath, contentFit = "cover", isLarge, style
 
   if (failedFilePath === filePath) {
     return (
-      <View
-        accessible
-        role="img"
-        aria-label="Image missing"
-        style={[styles.placeholder, { backgroundColor }, style]}
-      >
+      <View style={[styles.placeholder, { backgroundColor }, style]}>
         <Icon name="image-off-outline" size={isLarge ? 40 : 24} />
         {isLarge && <SecondaryText>This image is missing</SecondaryText>}
       </View>

@@ -1,5 +1,5 @@
-import BottomSheet, { BottomSheetBackdrop } from "@gorhom/bottom-sheet";
-import { useEffect, useLayoutEffect, useRef } from "react";
+import BottomSheet, { BottomSheetBackdrop, BottomSheetFooter } from "@gorhom/bottom-sheet";
+import { createContext, use, useEffect, useLayoutEffect, useRef } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { Portal, useTheme } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -9,6 +9,9 @@ import { useBackHandler } from "@/hooks/useBackHandler";
 
 const ANIMATION_CONFIG = { duration: 220 };
 const FULL_HEIGHT_SNAP_POINTS = ["100%"];
+
+// The library takes a footer component and not an element, and remounts it when that changes.
+const FooterContext = createContext(null);
 
 function Backdrop(props) {
   return (
@@ -31,7 +34,11 @@ function SheetHandle() {
   return <View style={[styles.handle, { backgroundColor: useTheme().colors.outlineVariant }]} />;
 }
 
-function MountedSheet({ isVisible, onClose, isFullHeight, children }) {
+function SheetFooter(props) {
+  return <BottomSheetFooter {...props}>{use(FooterContext)}</BottomSheetFooter>;
+}
+
+function MountedSheet({ isVisible, onClose, isFullHeight, footer, children }) {
   const sheetRef = useRef(null);
   const topInset = useSafeAreaInsets().top + SPACING.xl;
   useBackHandler(isVisible, onClose);
@@ -50,31 +57,34 @@ function MountedSheet({ isVisible, onClose, isFullHeight, children }) {
       style={[StyleSheet.absoluteFill, !isVisible && styles.closing]}
       onAccessibilityEscape={onClose}
     >
-      <BottomSheet
-        ref={sheetRef}
-        // The default would make VoiceOver treat the whole sheet as one element.
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        enablePanDownToClose
-        enableDynamicSizing={!isFullHeight}
-        snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
-        topInset={topInset}
-        animationConfigs={ANIMATION_CONFIG}
-        backdropComponent={Backdrop}
-        backgroundComponent={SheetBackground}
-        handleComponent={SheetHandle}
-        onClose={onClose}
-      >
-        {children}
-      </BottomSheet>
+      <FooterContext value={footer}>
+        <BottomSheet
+          ref={sheetRef}
+          // The default would make VoiceOver treat the whole sheet as one element.
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          enablePanDownToClose
+          enableDynamicSizing={!isFullHeight}
+          snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+          topInset={topInset}
+          animationConfigs={ANIMATION_CONFIG}
+          backdropComponent={Backdrop}
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
+          footerComponent={footer && SheetFooter}
+          onClose={onClose}
+        >
+          {children}
+        </BottomSheet>
+      </FooterContext>
     </View>
   );
 }
 
 /**
  * A modal bottom sheet. Its children mount on opening, so their state starts fresh each time.
- * They render in a portal, outside the navigation and form contexts.
+ * They render in a portal, outside the navigation and form contexts. `footer` does not scroll.
  */
 export function Sheet(props) {
   const [wasVisible] = useDebounce(props.isVisible, ANIMATION_CONFIG.duration);

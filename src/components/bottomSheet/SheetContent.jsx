@@ -20,10 +20,11 @@ export function SheetTitle({ title }) {
 }
 
 /** Rows bring their own margins; other content sets `isPadded`. */
-export function SheetContent({ title, isPadded, children }) {
+export function SheetContent({ title, isPadded, hasFooter = false, children }) {
   const paddingBottom = useSheetBottomPadding();
   return (
     <BottomSheetScrollView
+      enableFooterMarginAdjustment={hasFooter}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={CONTENT_COLUMN}
     >

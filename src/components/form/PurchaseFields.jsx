@@ -5,7 +5,11 @@ import { CurrencySheet } from "@/components/bottomSheet/CurrencySheet";
 import { Button } from "@/components/button/Button";
 import { ColumnRow } from "@/components/common/ColumnRow";
 import { DateField } from "@/components/input/DateField";
-import { FIELD_LABEL_OFFSET, useFieldHeight } from "@/components/input/fieldMetrics";
+import {
+  FIELD_LABEL_OFFSET,
+  LABEL_MAX_FONT_SCALE,
+  useFieldHeight,
+} from "@/components/input/fieldMetrics";
 import { SPACING } from "@/constants/theme";
 import { useToday } from "@/contexts/TodayContext";
 import { useFieldFocus } from "@/hooks/form/useFieldFocus";
@@ -34,7 +38,7 @@ function PurchaseDateField() {
           label="Today"
           variant="tonal"
           size="compact"
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={LABEL_MAX_FONT_SCALE}
           style={{ minHeight: fieldHeight, marginTop: FIELD_LABEL_OFFSET }}
           onPress={() => setPurchaseDate(today)}
         />
@@ -53,7 +57,7 @@ function CurrencyButton() {
         aria-label={`Currency, ${field.value}`}
         variant="text"
         size="compact"
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={LABEL_MAX_FONT_SCALE}
         onPress={() => setIsSheetVisible(true)}
       />
       <CurrencySheet

@@ -6,7 +6,12 @@ import { AppText } from "@/components/common/AppText";
 import { Icon } from "@/components/common/Icon";
 import { RADII, SPACING } from "@/constants/theme";
 import { FieldMessage } from "./FieldMessage";
-import { FIELD_LABEL_OFFSET, FIELD_MAX_FONT_SCALE, useFieldHeight } from "./fieldMetrics";
+import {
+  FIELD_LABEL_OFFSET,
+  FIELD_MAX_FONT_SCALE,
+  LABEL_MAX_FONT_SCALE,
+  useFieldHeight,
+} from "./fieldMetrics";
 
 /** Looks like a TextField and opens a picker. With `onClear`, a set value can be removed. */
 export function PickerField({
@@ -58,7 +63,7 @@ export function PickerField({
             aria-hidden
             variant="labelSmall"
             color={labelColor}
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={LABEL_MAX_FONT_SCALE}
             style={[styles.label, { backgroundColor: colors.surface }]}
           >
             {label}

@@ -1,15 +1,24 @@
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { TextInput as NativeTextInput, StyleSheet, View } from "react-native";
 import { TextInput, useTheme } from "react-native-paper";
 import { FONTS, RADII } from "@/constants/theme";
 import { FieldMessage } from "./FieldMessage";
-import { FIELD_LABEL_OFFSET, FIELD_MAX_FONT_SCALE, useFieldHeight } from "./fieldMetrics";
+import {
+  FIELD_LABEL_OFFSET,
+  FIELD_MAX_FONT_SCALE,
+  LABEL_MAX_FONT_SCALE,
+  useFieldHeight,
+} from "./fieldMetrics";
 
 const IDENTIFIER_PROPS = {
   autoCapitalize: "characters",
   autoCorrect: false,
   spellCheck: false,
 };
+
+function renderInput(props) {
+  return <NativeTextInput {...props} maxFontSizeMultiplier={FIELD_MAX_FONT_SCALE} />;
+}
 
 /** `accessory` holds buttons at the end of the field. `isIdentifier` suits serials and codes. */
 export function TextField({ label, error, warning, accessory, isIdentifier, ...inputProps }) {
@@ -25,7 +34,8 @@ export function TextField({ label, error, warning, accessory, isIdentifier, ...i
           aria-label={label}
           error={Boolean(error)}
           autoComplete="off"
-          maxFontSizeMultiplier={FIELD_MAX_FONT_SCALE}
+          maxFontSizeMultiplier={LABEL_MAX_FONT_SCALE}
+          render={renderInput}
           outlineStyle={styles.outline}
           style={[!inputProps.multiline && { height }, { backgroundColor: colors.surface }]}
           contentStyle={[

@@ -8,6 +8,7 @@ import { ColumnRow } from "@/components/common/ColumnRow";
 import { ChipGroup } from "@/components/input/ChipGroup";
 import { DateField } from "@/components/input/DateField";
 import { PickerField } from "@/components/input/PickerField";
+import { Footer } from "@/components/layout/Footer";
 import {
   EMPTY_FILTERS,
   OWNERSHIP_STATUS_LABELS,
@@ -19,20 +20,15 @@ import { setFilters, useItemListStore } from "@/hooks/store/useItemListStore";
 import { toggleValue } from "@/utils/array";
 import { LocationSheet } from "./LocationSheet";
 
-function FilterForm({ onClose }) {
-  const [filters, setPendingFilters] = useState(useItemListStore.getState().filters);
+function isRangeReversed({ purchasedFrom, purchasedTo }) {
+  return Boolean(purchasedFrom && purchasedTo) && purchasedTo < purchasedFrom;
+}
+
+function FilterForm({ filters, onChange }) {
   const [isLocationSheetVisible, setIsLocationSheetVisible] = useState(false);
   const categories = useCategoriesQuery().data ?? [];
   const { location, purchasedFrom, purchasedTo } = filters;
-  const isRangeReversed = Boolean(purchasedFrom && purchasedTo) && purchasedTo < purchasedFrom;
-
-  const updateFilter = (key, value) =>
-    setPendingFilters((current) => ({ ...current, [key]: value }));
-
-  function applyFilters(nextFilters) {
-    setFilters(nextFilters);
-    onClose();
-  }
+  const updateFilter = (key, value) => onChange({ ...filters, [key]: value });
 
   const renderChips = (title, key, options) => (
     <Section title={title}>
@@ -45,7 +41,7 @@ function FilterForm({ onClose }) {
   );
 
   return (
-    <SheetContent title="Filters" isPadded>
+    <SheetContent title="Filters" isPadded hasFooter>
       {renderChips("Warranty", "warrantyStates", toOptions(WARRANTY_STATE_LABELS))}
       {renderChips("Category", "categoryIds", [
         ...categories.map(({ id, name }) => ({ value: id, label: name })),
@@ -67,13 +63,9 @@ function FilterForm({ onClose }) {
         <DateField
           label="Purchased to"
           value={purchasedTo}
-          error={isRangeReversed ? "This is before the first date" : undefined}
+          error={isRangeReversed(filters) ? "This is before the first date" : undefined}
           onChange={(date) => updateFilter("purchasedTo", date)}
         />
-      </ColumnRow>
-      <ColumnRow minWidth={100}>
-        <Button label="Clear" variant="tonal" onPress={() => applyFilters(EMPTY_FILTERS)} />
-        <Button label="Apply" disabled={isRangeReversed} onPress={() => applyFilters(filters)} />
       </ColumnRow>
       <LocationSheet
         isVisible={isLocationSheetVisible}
@@ -86,10 +78,37 @@ function FilterForm({ onClose }) {
   );
 }
 
-export function FilterSheet(sheetProps) {
+export function FilterSheet({ isVisible, onClose }) {
+  const appliedFilters = useItemListStore((state) => state.filters);
+  const [editedFilters, setEditedFilters] = useState(null);
+  const filters = editedFilters ?? appliedFilters;
+
+  function closeSheet() {
+    setEditedFilters(null);
+    onClose();
+  }
+
+  function applyFilters(nextFilters) {
+    setFilters(nextFilters);
+    closeSheet();
+  }
+
+  const footer = (
+    <Footer>
+      <ColumnRow minWidth={70}>
+        <Button label="Clear" variant="tonal" onPress={() => applyFilters(EMPTY_FILTERS)} />
+        <Button
+          label="Apply"
+          disabled={isRangeReversed(filters)}
+          onPress={() => applyFilters(filters)}
+        />
+      </ColumnRow>
+    </Footer>
+  );
+
   return (
-    <Sheet {...sheetProps}>
-      <FilterForm onClose={sheetProps.onClose} />
+    <Sheet isVisible={isVisible} onClose={closeSheet} footer={footer}>
+      <FilterForm filters={filters} onChange={setEditedFilters} />
     </Sheet>
   );
 }
