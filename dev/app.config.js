@@ -9,6 +9,6 @@ module.exports = (context) => {
     platforms: [...config.platforms, "web"],
     ios: { ...config.ios, bundleIdentifier: `${config.ios.bundleIdentifier}.dev` },
     android: { ...config.android, package: `${config.android.package}.dev` },
-    web: { favicon: config.icon },
+    web: { favicon: require.resolve("../assets/icon.png") },
   };
 };

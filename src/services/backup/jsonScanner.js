@@ -1,5 +1,6 @@
 import { MAX_NESTING_DEPTH, MAX_RECORD_LENGTH } from "@/constants/backup";
 import { InvalidBackupError } from "@/errors/fileErrors";
+import { LONG_STRING_LENGTH, parseJsonValue } from "./parseJsonValue";
 
 const STRUCTURAL_CHARACTER = /["{}[\],:]/g;
 const NON_WHITESPACE = /[^ \t\r\n]/g;
@@ -37,16 +38,26 @@ export function createJsonScanner(readChunk) {
     return quoteIndex !== -1 && !isEscaped;
   }
 
-  /** Scans the rest of the chunk. Returns true at the delimiter that follows the value. */
-  function scanChunk(state) {
+  function closeString(state, endIndex) {
+    const { stringStart } = state;
+    if (endIndex - stringStart >= LONG_STRING_LENGTH)
+      state.longStringRange = [stringStart, endIndex];
+    state.stringStart = null;
+  }
+
+  /**
+   * Scans the rest of the chunk, and returns true at the delimiter that follows the value.
+   * `textOffset` converts an index in the chunk to one in the value's text.
+   */
+  function scanChunk(state, textOffset) {
     while (position < chunk.length) {
-      if (state.isInString) {
-        state.isInString = !skipStringContent();
+      if (state.stringStart !== null) {
+        if (skipStringContent()) closeString(state, textOffset + position - 1);
         continue;
       }
       const character = seekPattern(STRUCTURAL_CHARACTER);
       if (character === undefined) break;
-      if (character === '"') state.isInString = true;
+      if (character === '"') state.stringStart = textOffset + position + 1;
       else if (character === "{" || character === "[") state.depth += 1;
       else if (state.depth === state.outerDepth) return true;
       else if (character === "}" || character === "]") state.depth -= 1;
@@ -58,21 +69,16 @@ export function createJsonScanner(readChunk) {
 
   /** Reads one value that is enclosed by `outerDepth` objects and arrays. */
   async function readValue(outerDepth) {
-    const state = { outerDepth, depth: outerDepth, isInString: false };
+    const state = { outerDepth, depth: outerDepth, stringStart: null, longStringRange: null };
     let text = "";
     let startIndex = position;
     for (;;) {
-      const isComplete = scanChunk(state);
+      const isComplete = scanChunk(state, text.length - startIndex);
       text += chunk.slice(startIndex, position);
       if (text.length > MAX_RECORD_LENGTH) throw new InvalidBackupError("recordTooLarge");
-      if (isComplete) break;
+      if (isComplete) return parseJsonValue(text, state.longStringRange);
       if (!(await loadNextChunk())) throw new InvalidBackupError("truncated");
       startIndex = 0;
-    }
-    try {
-      return JSON.parse(text);
-    } catch {
-      throw new InvalidBackupError("malformed");
     }
   }
 

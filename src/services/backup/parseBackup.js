@@ -12,14 +12,20 @@ const RECORD_SCHEMAS = new Map([
   ["attachments", attachmentSchema],
 ]);
 
-/** atob is native and rejects invalid characters, several times faster than a pattern does. */
+const BASE64_SLICE_LENGTH = 16 * 1024;
+
+/** atob is native, and faster than a pattern. Slices keep its discarded output small. */
 function isValidBase64(text) {
   const paddingLength = text.endsWith("==") ? 2 : Number(text.endsWith("="));
+  let byteCount = 0;
   try {
-    return atob(text).length === (text.length * 3) / 4 - paddingLength && text.length % 4 === 0;
+    for (let index = 0; index < text.length; index += BASE64_SLICE_LENGTH) {
+      byteCount += atob(text.slice(index, index + BASE64_SLICE_LENGTH)).length;
+    }
   } catch {
     return false;
   }
+  return text.length % 4 === 0 && byteCount === (text.length * 3) / 4 - paddingLength;
 }
 
 /** expo-file-system's decoders skip invalid characters silently. Some encoders wrap their lines. */

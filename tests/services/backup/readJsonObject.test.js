@@ -85,6 +85,25 @@ test("agrees with JSON.parse when one character is replaced", async () => {
   );
 });
 
+test("agrees with JSON.parse for long strings, with and without escapes", async () => {
+  const longTextArbitrary = fc
+    .tuple(textArbitrary, fc.constantFrom("", "A".repeat(70_000)))
+    .map((parts) => parts.join(""));
+  const recordsArbitrary = fc.array(
+    fc.record({ first: longTextArbitrary, second: longTextArbitrary }),
+    { maxLength: 3 },
+  );
+  await fc.assert(
+    fc.asyncProperty(
+      recordsArbitrary,
+      longTextArbitrary,
+      fc.integer({ min: 1000, max: 90_000 }),
+      (records, text, chunkSize) => expectAgreement(JSON.stringify({ records, text }), [chunkSize]),
+    ),
+    RUN_OPTIONS,
+  );
+});
+
 test("accepts 32 levels of nesting and refuses 33", async () => {
   const buildNestedJson = (depth) => `{"a":${"[".repeat(depth - 1)}${"]".repeat(depth - 1)}}`;
 

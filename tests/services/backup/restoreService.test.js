@@ -76,6 +76,11 @@ test.each([
     /attachment 1 is damaged/,
   ],
   [
+    "has a control character in long base64",
+    JSON_TEXT.replace("/9j/4A==", `${"A".repeat(100_000)}\x01AAA`),
+    /attachment 1 is damaged/,
+  ],
+  [
     "has cut base64",
     stringifyWith({ attachments: [buildAttachmentRecord({ dataBase64: "/9j/4" })] }),
     /attachment 1 is damaged/,
