@@ -9,6 +9,9 @@ import { createFakeCamera, createFakeDatePicker } from "./fakeViews";
 
 const TAPPABLE_ROLE = /^(button|tab|link|radio|checkbox|switch)$/;
 
+// An unanswered dialog would keep the mutation that awaits it, and its timer, alive.
+afterEach(() => useFeedbackStore.getState().dialog?.closeDialog());
+
 function resetStores() {
   for (const store of [useDraftStore, useFeedbackStore, useItemListStore]) {
     store.setState(store.getInitialState(), true);
