@@ -84,7 +84,7 @@ async function inspectFiles(services, { filePaths, search, sort, "backup-output"
 async function runCommand() {
   const options = parseArguments();
   const services = await startNodeServices();
-  await inspectFiles(services, options).finally(services.dispose);
+  await inspectFiles(services, options).finally(services.disposeServices);
 }
 
 runCommand().catch((error) => {

@@ -2,7 +2,9 @@ import { del, entries, set } from "idb-keyval";
 import { createFakeFileSystem } from "../fakes/fakeFileSystem";
 import { drawProductPhoto } from "./sampleImages";
 
-/** Returns a Map of files whose changes are mirrored to IndexedDB, so that they survive a reload. */
+/**
+ * Returns a Map of files whose changes are mirrored to IndexedDB, so that they survive a reload.
+ */
 export async function createPersistentFileMap() {
   const files = new Map(await entries());
   return Object.assign(files, {

@@ -12,7 +12,9 @@ function chooseFiles(attributes) {
   });
 }
 
-/** The preview cannot print, so a report's "PDF" holds its HTML and is saved under that extension. */
+/**
+ * The preview cannot print, so a report's "PDF" holds its HTML and is saved under that extension.
+ */
 function downloadBytes(bytes, fileName) {
   const isHtml = new TextDecoder().decode(bytes.subarray(0, 9)) === "<!doctype";
   Object.assign(document.createElement("a"), {

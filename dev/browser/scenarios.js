@@ -29,7 +29,10 @@ function interceptItemReads(platform, readItems) {
 
 const rejectWith = (message) => () => Promise.reject(new Error(message));
 
-/** `seedDatabase(services)` fills the new database, and `configurePlatform(platform)` then adjusts the fakes. */
+/**
+ * `seedDatabase(services)` fills the new database, and `configurePlatform(platform)` then adjusts
+ * the fakes.
+ */
 export const SCENARIOS = {
   empty: {},
   sample: { seedDatabase: seedSamples },

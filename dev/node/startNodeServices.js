@@ -6,7 +6,7 @@ import { createFakePlatform } from "../fakes/createFakePlatform";
 import { createNodeFileSystem } from "./createNodeFileSystem";
 import { openNodeConnection } from "./openNodeConnection";
 
-/** Starts the services on a file database in a temporary directory, which `dispose` removes. */
+/** Starts the services on a file database in a temporary directory, which `disposeServices` removes. */
 export async function startNodeServices(platformOverrides = {}) {
   const rootDirectory = fs.mkdtempSync(path.join(os.tmpdir(), "nameplate-"));
   const platform = createFakePlatform({
@@ -16,10 +16,10 @@ export async function startNodeServices(platformOverrides = {}) {
   });
   const services = await startServices(platform);
 
-  async function dispose() {
+  async function disposeServices() {
     await services.database.close();
     fs.rmSync(rootDirectory, { recursive: true, force: true });
   }
 
-  return { ...platform, ...services, rootDirectory, dispose };
+  return { ...platform, ...services, rootDirectory, disposeServices };
 }

@@ -20,7 +20,9 @@ async function launchPicker(launchNativePicker, options) {
   }
 }
 
-/** A pick returns `{ status, uris }`; `status` is "picked", "cancelled", "denied" or "unavailable". */
+/**
+ * A pick returns `{ status, uris }`; `status` is "picked", "cancelled", "denied" or "unavailable".
+ */
 export const imagePicker = {
   async takePhoto() {
     const { granted } = await ImagePicker.requestCameraPermissionsAsync();

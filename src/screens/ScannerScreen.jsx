@@ -4,7 +4,9 @@ import { SerialScanner } from "@/components/scanner/SerialScanner";
 import { useDraftFactory } from "@/hooks/form/useDraftFactory";
 import { setScanResult } from "@/hooks/store/useDraftStore";
 
-/** `purpose` is "add", "find", or the field of the draft `draftId` to fill: "barcode" or "serial". */
+/**
+ * `purpose` is "add", "find", or the field of the draft `draftId` to fill: "barcode" or "serial".
+ */
 export function ScannerScreen({ route, navigation }) {
   const { purpose, draftId } = route.params;
   const { createNewDraft } = useDraftFactory();

@@ -1,8 +1,8 @@
 const CHUNK_BYTES = 512 * 1024;
 
 /**
- * Calls `consumeChunks(readChunk)` with the file at `uri` open. `readChunk()` resolves to the next UTF-8
- * text, without a byte-order mark, or to null at the end. `onBytesRead(byteCount)` is awaited
+ * Calls `consumeChunks(readChunk)` with the file at `uri` open. `readChunk()` resolves to the next
+ * UTF-8 text, without a byte-order mark, or to null at the end. `onBytesRead(byteCount)` is awaited
  * before each chunk, and bytes that are not UTF-8 throw `createEncodingError()`.
  */
 export async function readTextChunks(

@@ -1,7 +1,9 @@
 const SERIAL_AI = "21";
 const GROUP_SEPARATOR = "\x1d";
 
-/** Total length, with the AI, of the elements that need no separator, keyed by the first 2 digits. */
+/**
+ * Total length, with the AI, of the elements that need no separator, keyed by the first 2 digits.
+ */
 const FIXED_ELEMENT_LENGTHS = {
   "00": 20,
   "01": 16,

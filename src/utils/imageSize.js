@@ -1,4 +1,6 @@
-/** Returns the size that fits `maxDimension` at the same aspect ratio, or null if it already fits. */
+/**
+ * Returns the size that fits `maxDimension` at the same aspect ratio, or null if it already fits.
+ */
 export function getDownscaleSize({ width, height }, maxDimension) {
   const scale = maxDimension / Math.max(width, height);
   if (scale >= 1) return null;

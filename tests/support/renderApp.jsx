@@ -19,12 +19,12 @@ function resetStores() {
 }
 
 /** Returns the topmost enabled control named `name`. A sheet or dialog renders last. */
-export function findControl(name) {
-  return waitFor(() => screen.getAllByRole(TAPPABLE_ROLE, { name, disabled: false }).at(-1));
+export async function findControl(name) {
+  return (await screen.findAllByRole(TAPPABLE_ROLE, { name, disabled: false })).at(-1);
 }
 
-export function findField(label) {
-  return waitFor(() => screen.getAllByLabelText(label).at(-1));
+export async function findField(label) {
+  return (await screen.findAllByLabelText(label)).at(-1);
 }
 
 export async function emitEvent(element, eventName, ...args) {
@@ -36,7 +36,7 @@ export function waitUntilAbsent(text) {
 }
 
 /**
- * Returns the test services plus a user's actions. Seed through the services, then call `launchApp`.
+ * Returns the services and a user's actions. Seed through the services, then call `launchApp`.
  * `getTapCount` counts every tap, including the keyboard's Next key.
  */
 export async function createTestApp(overrides) {

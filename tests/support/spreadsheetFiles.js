@@ -1,7 +1,9 @@
 import { guessChoices } from "@/services/csv/columns";
 import { writeCacheFile } from "../../dev/fakes/fakeMedia";
 
-/** Imports `content` with the guessed choices. Returns the plan, the counts and every stored item. */
+/**
+ * Imports `content` with the guessed choices. Returns the plan, the counts and every stored item.
+ */
 export async function importSpreadsheet(services, content, choiceOverrides = {}, job = undefined) {
   const { fileSystem, importService } = services;
   const uri = writeCacheFile(fileSystem, "items.csv", content);

@@ -14,7 +14,9 @@ const VARIANTS = {
   media: { background: "mediaControl", foreground: "onMedia" },
 };
 
-/** Unlike Paper's button, its label wraps at large text sizes. `size` is "compact" or "floating". */
+/**
+ * Unlike Paper's button, its label wraps at large text sizes. `size` is "compact" or "floating".
+ */
 export function Button({
   label,
   icon,

@@ -2,7 +2,9 @@ import { Children } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { SPACING } from "@/constants/theme";
 
-/** Gives its children equal columns, which stack when narrower than `minWidth` times the text scale. */
+/**
+ * Gives its children equal columns, which stack when narrower than `minWidth` times the text scale.
+ */
 export function ColumnRow({ minWidth = 144, children }) {
   const { fontScale } = useWindowDimensions();
   return (

@@ -10,7 +10,9 @@ const DISCARD_PROMPT = {
   cancelLabel: "Keep editing",
 };
 
-/** Covers Cancel, the back button and the back gesture. It is a component so that only it watches. */
+/**
+ * Covers Cancel, the back button and the back gesture. It is a component so that only it watches.
+ */
 export function UnsavedChangesGuard({ initialValues, isDraftClosed, closeDraft }) {
   const navigation = useNavigation();
   const hasChanges = useWatch({

@@ -10,7 +10,9 @@ import { SPACING } from "@/constants/theme";
 
 const GROUP_OPTIONS = toOptions({ location: "Location", category: "Category" });
 
-/** Each switch sets all of its `keys`. A buyer is shown the names of PDFs only with the receipts. */
+/**
+ * Each switch sets all of its `keys`. A buyer is shown the names of PDFs only with the receipts.
+ */
 const INSURANCE_SWITCHES = [
   { label: "Receipt images", keys: ["includesReceipts"] },
   { label: "Label images", keys: ["includesLabels"] },

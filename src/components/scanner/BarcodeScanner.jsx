@@ -8,7 +8,9 @@ import { useServices } from "@/contexts/ServicesContext";
 import { useSingleScan } from "@/hooks/useSingleScan";
 import { ScannerView } from "./ScannerView";
 
-/** Reads a product barcode and looks it up. `onScanned` gets a null outcome when that is skipped. */
+/**
+ * Reads a product barcode and looks it up. `onScanned` gets a null outcome when that is skipped.
+ */
 export function BarcodeScanner({ onScanned, onEnterManually }) {
   const { lookupService } = useServices();
   const isFinishedRef = useRef(false);

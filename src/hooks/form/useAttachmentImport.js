@@ -37,7 +37,9 @@ export function useAttachmentImport({ getValues, setValue }, { persistDraft, isD
     else await setAttachments([...getValues("attachments"), attachment]);
   }
 
-  /** One at a time, since each decoded photo takes about 50 MB. One failure does not stop the rest. */
+  /**
+   * One at a time, since each decoded photo takes about 50 MB. One failure does not stop the rest.
+   */
   async function importSources(sources, importSource) {
     const addedIds = [];
     for (const [doneCount, source] of sources.entries()) {

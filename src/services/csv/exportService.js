@@ -37,7 +37,7 @@ export function createExportService({ database, sharing, clock, locale, storageS
   // Where the decimal separator is a comma, Excel expects semicolons between cells.
   const [decimalSeparator, delimiter] = locale.decimalSeparator === "," ? [",", ";"] : [".", ","];
 
-  // LibreOffice splits on commas, semicolons and tabs at once, so a cell with any of them is quoted.
+  // LibreOffice splits on commas, semicolons and tabs at once, so a cell with one is quoted.
   const formatRows = (rows) =>
     Papa.unparse(rows, { delimiter, newline: LINE_END, quotes: (cell) => /[,;\t]/.test(cell) }) +
     LINE_END;
