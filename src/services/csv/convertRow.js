@@ -60,7 +60,10 @@ function applyName({ values, sources, rejections }) {
   }
 }
 
-/** Validates as the form does, and rejects the cells at fault until the rest is valid. */
+/**
+ * Validates as the form does, and rejects the cells at fault until the rest is valid. Returns null
+ * when the name is at fault, since it is required.
+ */
 function validateValues({ values, sources, rejections }, defaultCurrency) {
   const fields = {
     ...values,
@@ -74,6 +77,7 @@ function validateValues({ values, sources, rejections }, defaultCurrency) {
     const { data, error } = itemEntrySchema.safeParse(fields);
     if (data) return data;
     const [{ path, message }] = error.issues;
+    if (path[0] === "name") return null;
     rejections.push({ ...sources[path[0]], reason: message });
     fields[path[0]] = null;
   }
@@ -86,11 +90,10 @@ function validateValues({ values, sources, rejections }, defaultCurrency) {
 export function convertRow(cells, { columns, defaultCurrency, keepsExtraColumns }) {
   const row = readCells(cells, columns);
   applyName(row);
-  if (!row.values.name) {
-    return { entry: null, problems: [{ message: "The row has no name, so it is not imported" }] };
-  }
   applyWarrantyLength(row);
   const entry = validateValues(row, defaultCurrency);
+  if (!entry)
+    return { entry, problems: [{ message: "The row has no name, so it is not imported" }] };
 
   const problems = row.rejections.map(({ header, cell, reason = "It can't be read" }) => ({
     header,

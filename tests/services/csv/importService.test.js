@@ -203,6 +203,7 @@ test("a row that is one cell short is padded", async () => {
 test.each([
   ["notes past 4,000 characters", `Name,Notes\nSaw,${"n".repeat(4001)}`, /all after 4,000 is cut/],
   ["a row without a name", "Name,Price\n,5", /has no name/],
+  ["a row with only a blank serial list", 'Name,Serial\n,"["" ""]"', /so it is not imported/],
   ["a row named after its brand", "Name,Brand\n,Bahco", /so it is named "Bahco"/],
   ["more cells than headers", "Name,Price\nSaw,1,299.00", /more cells than the header/],
 ])("%s is flagged", async (_name, content, expectedMessage) => {
