@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 import { AttachmentImage } from "@/components/attachment/AttachmentImage";
-import { IconButton } from "@/components/button/IconButton";
+import { CopyButton } from "@/components/button/CopyButton";
 import { Touchable } from "@/components/button/Touchable";
 import { RowCard } from "@/components/card/Card";
 import { DetailRow } from "@/components/card/DetailRow";
@@ -12,25 +12,18 @@ import { StackHeader } from "@/components/layout/Header";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollContent } from "@/components/layout/ScrollContent";
 import { RADII } from "@/constants/theme";
-import { useCopyText } from "@/hooks/useCopyText";
 import { useFormatters } from "@/hooks/useFormatters";
 import { getImageAttachments } from "@/utils/attachments";
 
 function ReadOut({ item, navigation }) {
   const { formatDate } = useFormatters();
-  const copyText = useCopyText();
   const { id: itemId, serial, model, purchaseDate } = item;
   const label = getImageAttachments(item.attachments).find(({ kind }) => kind === "label");
 
   return (
     <Screen>
       <StackHeader title={item.name}>
-        <IconButton
-          icon="content-copy"
-          label="Copy serial number"
-          variant="accent"
-          onPress={() => copyText("Serial number", serial)}
-        />
+        <CopyButton label="Serial number" value={serial} />
       </StackHeader>
       <ScrollContent>
         <Section title="Serial number">

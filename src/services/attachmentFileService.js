@@ -3,14 +3,16 @@ import { ATTACHMENT_DIRECTORY, JPEG_MIME_TYPE, PDF_MIME_TYPE } from "@/constants
 import { JPEG_QUALITY, MAX_IMAGE_DIMENSION, MAX_PDF_BYTES } from "@/constants/limits";
 import { InvalidPdfError, MissingAttachmentError, PdfTooLargeError } from "@/errors/appErrors";
 import * as attachmentRepository from "@/repositories/attachmentRepository";
-import { isPdfAttachment } from "@/utils/attachments";
+import { getFilePaths } from "@/utils/attachments";
 import { truncateText } from "@/utils/text";
 
 // PDF readers accept the "%PDF-" signature anywhere in the first kilobyte.
 const PDF_HEADER_BYTES = 1024;
 
+const FILE_EXTENSIONS = { [JPEG_MIME_TYPE]: "jpg", [PDF_MIME_TYPE]: "pdf" };
+
 export function createAttachmentFilePath(mimeType) {
-  return `${ATTACHMENT_DIRECTORY}/${createUuid()}.${mimeType === PDF_MIME_TYPE ? "pdf" : "jpg"}`;
+  return `${ATTACHMENT_DIRECTORY}/${createUuid()}.${FILE_EXTENSIONS[mimeType]}`;
 }
 
 /** Owns the files in the attachment directory. An import returns an attachment with no row yet. */
@@ -79,7 +81,7 @@ export function createAttachmentFileService(dependencies) {
       }
       return copies;
     } catch (error) {
-      await deleteFiles(copies.map(({ filePath }) => filePath));
+      await deleteFiles(getFilePaths(copies));
       throw error;
     }
   }
@@ -90,7 +92,7 @@ export function createAttachmentFileService(dependencies) {
       attachment.fileName?.replace(/\.pdf$/i, "") || attachment.kind,
       60,
     );
-    const extension = isPdfAttachment(attachment) ? "pdf" : "jpg";
+    const extension = FILE_EXTENSIONS[attachment.mimeType];
     const uri = storageService.createTemporaryUri(`${baseName}.${extension}`);
     const sourceUri = await getExistingUri(attachment.filePath);
     await storageService.runFileTask(uri, () => fileSystem.copyFile(sourceUri, uri));

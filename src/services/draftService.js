@@ -1,10 +1,7 @@
+import { getFilePaths } from "@/utils/attachments";
 import { createTaskQueue } from "@/utils/taskQueue";
 
 const STORAGE_KEY = "drafts";
-
-function getFilePaths(draft) {
-  return draft.values.attachments.map((attachment) => attachment.filePath);
-}
 
 /** Persists unsaved forms, so that they survive the system ending the app. */
 export function createDraftService({ settingsStorage, attachmentFileService }) {
@@ -28,11 +25,11 @@ export function createDraftService({ settingsStorage, attachmentFileService }) {
   /** Also deletes the files that only this draft refers to. */
   async function deleteDraft(draft) {
     await replaceDraft(draft.id, []);
-    await attachmentFileService.deleteUnreferencedFiles(getFilePaths(draft));
+    await attachmentFileService.deleteUnreferencedFiles(getFilePaths(draft.values.attachments));
   }
 
   async function listDraftFilePaths() {
-    return (await listDrafts()).flatMap(getFilePaths);
+    return (await listDrafts()).flatMap(({ values }) => getFilePaths(values.attachments));
   }
 
   return { listDrafts, saveDraft, deleteDraft, listDraftFilePaths };

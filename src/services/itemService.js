@@ -1,6 +1,7 @@
 import * as attachmentRepository from "@/repositories/attachmentRepository";
 import * as categoryRepository from "@/repositories/categoryRepository";
 import * as itemRepository from "@/repositories/itemRepository";
+import { getFilePaths } from "@/utils/attachments";
 import { getCaseKey } from "@/utils/text";
 import { getNextUpdatedAt } from "@/utils/timestamp";
 import { itemEntrySchema } from "@/validation/itemSchema";
@@ -28,7 +29,7 @@ export function createItemService({ database, clock, attachmentFileService, remi
   /** Commits `task`, then deletes the files of the attachments that it returns. */
   async function commitChange(task) {
     const removedAttachments = (await database.runTransaction(task)) ?? [];
-    await attachmentFileService.deleteFiles(removedAttachments.map(({ filePath }) => filePath));
+    await attachmentFileService.deleteFiles(getFilePaths(removedAttachments));
     await reminderService.reconcileReminders();
   }
 

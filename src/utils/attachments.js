@@ -4,6 +4,10 @@ export function isPdfAttachment(attachment) {
   return attachment.mimeType === PDF_MIME_TYPE;
 }
 
+export function getFilePaths(attachments) {
+  return attachments.map((attachment) => attachment.filePath);
+}
+
 export function getImageAttachments(attachments) {
   return attachments.filter((attachment) => !isPdfAttachment(attachment));
 }

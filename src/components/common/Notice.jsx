@@ -8,7 +8,6 @@ const TONE_ICONS = {
   primary: "information-outline",
   success: "check-circle-outline",
   warning: "alert-outline",
-  error: "alert-circle-outline",
 };
 
 /** An inline message. `children` are its actions. */

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { IconButton } from "@/components/button/IconButton";
+import { CopyButton } from "@/components/button/CopyButton";
 import { Touchable } from "@/components/button/Touchable";
 import { Card } from "@/components/card/Card";
 import { DetailRow } from "@/components/card/DetailRow";
@@ -7,19 +7,6 @@ import { Section } from "@/components/card/Section";
 import { Icon } from "@/components/common/Icon";
 import { Plate, PlateLabel, SerialText } from "@/components/item/SerialPlate";
 import { SPACING } from "@/constants/theme";
-import { useCopyText } from "@/hooks/useCopyText";
-
-function CopyButton({ label, value }) {
-  const copyText = useCopyText();
-  return (
-    <IconButton
-      icon="content-copy"
-      label={`Copy ${label.toLowerCase()}`}
-      variant="accent"
-      onPress={() => copyText(label, value)}
-    />
-  );
-}
 
 export function IdentifierRow({ icon, label, value }) {
   return (

@@ -16,6 +16,7 @@ import {
   setSearchText,
   useIsSelecting,
   useItemListStore,
+  useSelectedCount,
 } from "@/hooks/store/useItemListStore";
 import { useBackHandler } from "@/hooks/useBackHandler";
 import { useSheetState } from "@/hooks/useSheetState";
@@ -45,7 +46,7 @@ function ItemSearchBar() {
 }
 
 function SelectionHeader({ onSelectAll }) {
-  const selectedCount = useItemListStore((state) => state.selectedIds?.size ?? 0);
+  const selectedCount = useSelectedCount();
   useBackHandler(useIsFocused(), endSelection);
   return (
     <Header

@@ -8,14 +8,14 @@ import { Footer } from "@/components/layout/Footer";
 import { useDeleteItemsMutation, useUpdateItemsMutation } from "@/hooks/queries/itemQueries";
 import { useExportSpreadsheetMutation } from "@/hooks/queries/spreadsheetQueries";
 import { confirmAction, showSnackbar } from "@/hooks/store/useFeedbackStore";
-import { endSelection, getSelectedItemIds, useItemListStore } from "@/hooks/store/useItemListStore";
+import { endSelection, getSelectedItemIds, useSelectedCount } from "@/hooks/store/useItemListStore";
 import { useSheetState } from "@/hooks/useSheetState";
 import { formatCount } from "@/utils/text";
 import { LocationSheet } from "./LocationSheet";
 
 export function SelectionActions() {
   const navigation = useNavigation();
-  const selectedCount = useItemListStore((state) => state.selectedIds?.size ?? 0);
+  const selectedCount = useSelectedCount();
   const updateMutation = useUpdateItemsMutation();
   const deleteMutation = useDeleteItemsMutation();
   const { mutate: exportSpreadsheet } = useExportSpreadsheetMutation();

@@ -51,3 +51,7 @@ export function endSelection() {
 export function useIsSelecting() {
   return useItemListStore((state) => state.selectedIds !== null);
 }
+
+export function useSelectedCount() {
+  return useItemListStore((state) => state.selectedIds?.size ?? 0);
+}

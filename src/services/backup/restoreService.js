@@ -4,13 +4,12 @@ import * as categoryRepository from "@/repositories/categoryRepository";
 import * as itemRepository from "@/repositories/itemRepository";
 import { createAttachmentFilePath } from "@/services/attachmentFileService";
 import { readTextChunks } from "@/services/readTextChunks";
+import { getFilePaths } from "@/utils/attachments";
 import { createCheckpoint, processInBatches } from "@/utils/jobControl";
 import { parseBackup } from "./parseBackup";
 import { NO_STORED_RECORDS, planRestore } from "./planRestore";
 
 const DECODED_BYTES_PER_BASE64_CHARACTER = 3 / 4;
-
-const getFilePaths = (attachments) => attachments.map(({ filePath }) => filePath);
 
 async function loadStoredRecords(connection) {
   return {

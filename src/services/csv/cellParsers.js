@@ -33,6 +33,7 @@ const SYMBOL_CURRENCIES = {
 const CURRENCY_MARK = /[A-Z]{0,2}\$|[€£¥円元₹₩₽]|zł|Kč|(?:^|[^A-Za-z])([A-Z]{3})(?![A-Za-z])/;
 
 const PLACEHOLDER = /^(?:[-–—?]+|n\/a|none|null|0001-01-01.*)$/i;
+const LIFETIME = /^life ?time$/i;
 const SCIENTIFIC_NOTATION = /^\d[.,]\d+E\+\d+$/i;
 const WARRANTY_LENGTH =
   /^(\d{1,3})[ -]*(?:(y|yrs?|years?|jahre?|ans?)|(m|mos?|months?|monate?|mois))?$/i;
@@ -72,7 +73,7 @@ function parsePrice(cell, { format, header, defaultCurrency }) {
 }
 
 function parseWarrantyLength(cell, { format }) {
-  if (/^life ?time$/i.test(cell)) return { hasLifetimeWarranty: true };
+  if (LIFETIME.test(cell)) return { hasLifetimeWarranty: true };
   const [, count, yearUnit, monthUnit] = WARRANTY_LENGTH.exec(cell) ?? [];
   if (!count) return null;
   const isYears = yearUnit || (!monthUnit && format === "year");
@@ -113,8 +114,7 @@ function parseCurrency(cell, { defaultCurrency }) {
 
 function createDateParser(field) {
   return (cell, { format }) => {
-    if (field === "warrantyExpiry" && /^life ?time$/i.test(cell))
-      return { hasLifetimeWarranty: true };
+    if (field === "warrantyExpiry" && LIFETIME.test(cell)) return { hasLifetimeWarranty: true };
     const calendarDate = parseDateText(cell, format ?? detectDateOrder(cell));
     return calendarDate && { [field]: calendarDate };
   };

@@ -3,9 +3,9 @@ import { A4_PAGE, LETTER_PAGE, LETTER_REGIONS } from "@/constants/report";
 import * as attachmentRepository from "@/repositories/attachmentRepository";
 import * as itemListRepository from "@/repositories/itemListRepository";
 import * as itemRepository from "@/repositories/itemRepository";
-import { formatCalendarDate, toCalendarDate } from "@/utils/calendarDate";
+import { toCalendarDate } from "@/utils/calendarDate";
+import { createFormatters } from "@/utils/formatters";
 import { createCheckpoint, processInBatches } from "@/utils/jobControl";
-import { formatMoney } from "@/utils/money";
 import { planReport, selectAttachments, toReportEntry } from "./planReport";
 import { renderReport } from "./renderReport";
 
@@ -112,8 +112,7 @@ export function createReportService(dependencies) {
       today,
       passCheckpoint: createCheckpoint(job),
       page: LETTER_REGIONS.includes(locale.regionCode) ? LETTER_PAGE : A4_PAGE,
-      formatDate: (calendarDate) => formatCalendarDate(calendarDate, locale.languageTag),
-      formatPrice: (priceMinor, currency) => formatMoney(priceMinor, currency, locale.languageTag),
+      ...createFormatters(locale.languageTag),
     };
     const itemIds = selectedIds ?? (await database.runRead(itemRepository.listOwnedItemIds));
     const plan = await loadPlan(itemIds, options, context.passCheckpoint);
